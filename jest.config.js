@@ -1,0 +1,37 @@
+const sourceAlias = { '^@/(.*)$': '<rootDir>/src/$1' };
+
+/** A project that runs in plain Node, without React Native. */
+const createNodeProject = (displayName, roots) => ({
+  displayName,
+  roots,
+  testMatch: ['**/*.test.ts'],
+  testPathIgnorePatterns: ['/node_modules/'],
+  moduleNameMapper: sourceAlias,
+  setupFiles: ['<rootDir>/test/utils/setupPropertyTests.ts'],
+});
+
+const createScreenProject = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  roots: ['<rootDir>/src', '<rootDir>/test/screens'],
+  testMatch: ['**/*.test.tsx'],
+  resolver: 'react-native-worklets/jest/resolver.js',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test/utils/setupScreenTests.ts'],
+  moduleNameMapper: {
+    '^axios$': require.resolve('axios'), // The Node build, which sends real loopback requests.
+    '\\.(otf|ttf)$': '<rootDir>/test/utils/fontMock.js',
+    ...sourceAlias,
+  },
+});
+
+module.exports = {
+  testTimeout: 180_000, // The first render transforms every route when the cache is cold.
+  projects: [
+    createNodeProject('unit', ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/scripts']),
+    createScreenProject('ios'),
+    createScreenProject('android'),
+    createNodeProject('contract', ['<rootDir>/test/contract']),
+    createNodeProject('browser', ['<rootDir>/test/browser']),
+  ],
+};
