@@ -1,0 +1,5 @@
+import type { HandlerTable } from '../types';
+
+export const warningHandlers: HandlerTable = {};
+
+export const warningReplayHandlers: HandlerTable = {};
