@@ -1,0 +1,18 @@
+import type { Ring } from './polygon';
+import { decodePolyline } from './polyline';
+
+import encodedOutlines from '@/data/provinceOutlines.json';
+
+export interface ProvinceOutline {
+  code: string;
+  /** Mainland, islands and holes. Fill them by the even-odd rule. */
+  rings: Ring[];
+}
+
+let outlines: ProvinceOutline[] | undefined;
+
+/** Returns the provinces' outlines, accurate to about 1 km. Islands under 3 km², such as 독도, are omitted. */
+export function getProvinceOutlines(): ProvinceOutline[] {
+  outlines ??= encodedOutlines.map(({ code, polylines }) => ({ code, rings: polylines.map(decodePolyline) }));
+  return outlines;
+}
