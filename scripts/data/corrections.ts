@@ -124,11 +124,14 @@ export const ENGLISH_NAME_OVERRIDES: Record<string, string> = {
   답십리동: 'Dapsimni-dong',
   독도: 'Dokdo',
   맹동면: 'Maengdong-myeon',
+  보광동2가: 'Bogwang-dong 2-ga',
+  보광동3가: 'Bogwang-dong 3-ga',
   사벌국면: 'Sabeolguk-myeon',
   석장리동: 'Seokjangni-dong',
   엄사면: 'Eomsa-myeon',
   와동동: 'Wadong-dong',
   왕정동: 'Wangjeong-dong',
+  용산동2가: 'Yongsan-dong 2-ga',
 };
 
 /** 독도 is part of 울릉읍, 90 km from the rest of it. It is a separate area here, as in KMA's table. */
@@ -150,7 +153,7 @@ export const POSITION_OVERRIDES: Record<string, Position> = {
   '47940330': { lat: 37.24144, lon: 131.86485 }, // 독도
   '48850310': { lat: 35.1853, lon: 127.6276 }, // 화개면
   '50110259': { lat: 33.5312, lon: 126.6362 }, // 조천읍
-  '50130112': { lat: 33.2482, lon: 126.4368 }, // 중문동
+  '50130112': { lat: 33.2517, lon: 126.4265 }, // 중문동
   '51110310': { lat: 37.9075, lon: 127.7834 }, // 춘천시 동면
   '51150320': { lat: 37.6699, lon: 128.8402 }, // 왕산면
   '51150370': { lat: 37.8574, lon: 128.8392 }, // 연곡면
