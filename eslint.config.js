@@ -38,10 +38,17 @@ module.exports = defineConfig([
   { ignores: ['**/.expo/', '**/dist/', 'android/', 'ios/', '**/expo-env.d.ts'] },
   expoConfig,
   {
-    settings: { 'import/resolver': { typescript: true } },
+    settings: { 'import/resolver': { typescript: true }, 'import/internal-regex': '^@/' },
     rules: {
       'no-restricted-imports': ['error', { patterns: [timezonePlugin] }],
-      'import/order': ['error', { alphabetize: { order: 'asc' }, 'newlines-between': 'always' }],
+      'import/order': [
+        'error',
+        {
+          groups: [['builtin', 'external'], 'internal', ['parent', 'sibling', 'index']],
+          alphabetize: { order: 'asc' },
+          'newlines-between': 'always',
+        },
+      ],
     },
   },
   {

@@ -10,6 +10,12 @@ const createNodeProject = (displayName, roots) => ({
   setupFiles: ['<rootDir>/test/utils/setupPropertyTests.ts'],
 });
 
+const createBrowserProject = (displayName, roots) => ({
+  ...createNodeProject(displayName, roots),
+  globalSetup: '<rootDir>/test/utils/startBrowserTests.js',
+  globalTeardown: '<rootDir>/test/utils/stopBrowserTests.js',
+});
+
 const createScreenProject = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
@@ -32,6 +38,8 @@ module.exports = {
     createScreenProject('ios'),
     createScreenProject('android'),
     createNodeProject('contract', ['<rootDir>/test/contract']),
-    createNodeProject('browser', ['<rootDir>/test/browser']),
+    createBrowserProject('browser', ['<rootDir>/test/browser']),
+    // Browser tests that also need the recorded responses.
+    createBrowserProject('replay', ['<rootDir>/test/replay']),
   ],
 };

@@ -22,3 +22,8 @@ export interface Area extends AreaNames, GridCell, Position {
   /** Ten digits. The first two identify the province and the first five the district. */
   code: string;
 }
+
+export const CURRENT_LOCATION = 'current';
+
+/** `CURRENT_LOCATION` or an area code. It identifies a Weather page and the badge source. */
+export type AreaKey = string;

@@ -1,0 +1,67 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { type AddressInfo, createServer } from 'node:net';
+import { setTimeout as delay } from 'node:timers/promises';
+
+export interface DevServer {
+  url: string;
+  stop(): Promise<void>;
+}
+
+const START_TIMEOUT_MS = 120_000;
+const POLL_INTERVAL_MS = 500;
+
+async function findFreePort(): Promise<number> {
+  const server = createServer().listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  const { port } = server.address() as AddressInfo;
+  await once(server.close(), 'close');
+  return port;
+}
+
+async function waitForServer(url: string): Promise<void> {
+  const deadline = Date.now() + START_TIMEOUT_MS;
+  while (!(await fetch(`${url}/status`).catch(() => null))?.ok) {
+    if (Date.now() > deadline) throw new Error(`${url} did not answer within ${START_TIMEOUT_MS} ms`);
+    await delay(POLL_INTERVAL_MS);
+  }
+}
+
+/**
+ * Starts the server of `npm run dev` on a free port, with `extraArguments` for `expo start`.
+ * When PREVIEW_URL names a running one, that is used instead and left running.
+ */
+export async function startDevServer(extraArguments: string[] = []): Promise<DevServer> {
+  if (process.env.PREVIEW_URL) return { url: process.env.PREVIEW_URL, stop: async () => {} };
+
+  const port = await findFreePort();
+  const url = `http://localhost:${port}`;
+  const child = spawn(
+    process.execPath,
+    [require.resolve('expo/bin/cli'), 'start', 'dev', '--port', String(port), ...extraArguments],
+    {
+      stdio: ['ignore', 'ignore', 'inherit'],
+      env: {
+        ...process.env,
+        NODE_ENV: 'development',
+        CI: '1',
+        EXPO_OFFLINE: '1',
+        EXPO_NO_TELEMETRY: '1',
+        EXPO_UNSTABLE_HEADLESS: '1',
+      },
+    },
+  );
+  const exit = once(child, 'exit');
+  async function stop(): Promise<void> {
+    child.kill();
+    await exit;
+  }
+
+  try {
+    await waitForServer(url);
+  } catch (error) {
+    await stop();
+    throw error;
+  }
+  return { url, stop };
+}

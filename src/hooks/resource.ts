@@ -1,0 +1,120 @@
+import { type Query, queryOptions, useQuery, type UseQueryOptions } from '@tanstack/react-query';
+import type * as v from 'valibot';
+
+import type { ApiClient } from '@/api/client';
+import { ProviderError } from '@/api/providerError';
+import { MINUTE_MS, SECOND_MS } from '@/domain/time';
+
+import { type Runtime, useRuntime } from './runtime';
+
+export type ResourceName =
+  | 'observation'
+  | 'ultraShortForecast'
+  | 'shortForecast'
+  | 'todayExtremes'
+  | 'yesterdayTemperatures'
+  | 'midLandForecast'
+  | 'midTemperatureForecast'
+  | 'warnings'
+  | 'frameList'
+  | 'airReadings'
+  | 'airStations'
+  | 'airHistory'
+  | 'dustForecast';
+
+/** One piece of provider data that loads, fails and ages by itself. */
+export interface Resource<Data> {
+  name: ResourceName;
+  /** The grid cell, region, product or station. Never an issue time, so that old data outlives its issue offline. */
+  id: string;
+  schema: v.GenericSchema<unknown, Data>;
+  fetchData(client: ApiClient, now: Date, previousData: Data | undefined): Promise<Data>;
+  /** Returns when newer data is due. Nothing is requested before then. */
+  getExpiry(data: Data, fetchedAt: Date): Date;
+}
+
+export interface ResourceState<Data> {
+  /** The last data received, in this launch or an earlier one. A failure does not remove it. */
+  data: Data | undefined;
+  /** The failure of the last request, or null. */
+  error: Error | null;
+  fetchedAt: number | null;
+  isFetching: boolean;
+  /** Requests the data now, whatever its expiry. */
+  refetch(): Promise<unknown>;
+}
+
+/** The delay before the next automatic request after a failure, or after receiving an overdue issue. */
+const POLL_INTERVAL_MS = 10 * MINUTE_MS;
+/** Mounting another screen does not repeat a request that failed within this time. */
+const FAILURE_COOLDOWN_MS = MINUTE_MS;
+const MAX_RETRY_COUNT = 2;
+const RETRY_DELAY_MS = SECOND_MS;
+
+/** A timeout is not retried, so that the banner appears after 10 s and not 30. */
+function shouldRetry(failureCount: number, error: Error): boolean {
+  const isTransient = error instanceof ProviderError && ['unavailable', 'malformed'].includes(error.kind);
+  return isTransient && failureCount < MAX_RETRY_COUNT;
+}
+
+function hasCooledDown<Data>({ state }: Query<Data>): boolean {
+  return state.status !== 'error' || Math.abs(Date.now() - state.errorUpdatedAt) >= FAILURE_COOLDOWN_MS;
+}
+
+function getStaleTime<Data>(resource: Resource<Data>, { state }: Query<Data>): number {
+  if (state.data === undefined) return 0;
+  // The clock was set backwards, so the data's age is unknown.
+  if (state.dataUpdatedAt > Date.now()) return -Infinity;
+  const lifetimeMs =
+    resource.getExpiry(state.data, new Date(state.dataUpdatedAt)).getTime() - state.dataUpdatedAt;
+  return lifetimeMs > 0 ? lifetimeMs : POLL_INTERVAL_MS;
+}
+
+function getRefetchDelay<Data>(resource: Resource<Data>, query: Query<Data>): number | false {
+  const { fetchStatus, status, dataUpdatedAt, errorUpdatedAt } = query.state;
+  if (fetchStatus !== 'idle') return false;
+  const dueAt =
+    status === 'error' ? errorUpdatedAt + POLL_INTERVAL_MS : dataUpdatedAt + getStaleTime(resource, query);
+  return Math.max(dueAt - Date.now(), SECOND_MS);
+}
+
+/** Creates the react-query options of `resource`, backed by the data cache. */
+export function createResourceQuery<Data>(
+  { apiClient, queryClient, dataCache }: Runtime,
+  resource: Resource<Data>,
+): UseQueryOptions<Data> {
+  const queryKey = [resource.name, resource.id];
+  const cacheKey = queryKey.join('/');
+  return queryOptions<Data>({
+    queryKey,
+    async queryFn() {
+      const data = await resource.fetchData(apiClient, new Date(), queryClient.getQueryData<Data>(queryKey));
+      void dataCache.writeEntry(cacheKey, data);
+      return data;
+    },
+    initialData: () => dataCache.readEntry(cacheKey, resource.schema),
+    initialDataUpdatedAt: () => dataCache.getSaveTime(cacheKey),
+    staleTime: (query) => getStaleTime(resource, query),
+    refetchInterval: (query) => getRefetchDelay(resource, query),
+    refetchOnMount: hasCooledDown,
+    retryOnMount: hasCooledDown,
+    refetchOnReconnect: true,
+    retry: shouldRetry,
+    retryDelay: RETRY_DELAY_MS,
+    // A request fails instead of pausing while offline, so no screen waits without end.
+    networkMode: 'always',
+  });
+}
+
+/** Returns the cached data of `resource` in the first render, and keeps it current while `enabled`. */
+export function useResource<Data>(resource: Resource<Data>, enabled: boolean = true): ResourceState<Data> {
+  const runtime = useRuntime();
+  const query = useQuery({ ...createResourceQuery(runtime, resource), enabled }, runtime.queryClient);
+  return {
+    data: query.data,
+    error: query.error,
+    fetchedAt: query.data === undefined ? null : query.dataUpdatedAt,
+    isFetching: query.isFetching,
+    refetch: () => query.refetch({ cancelRefetch: false }),
+  };
+}

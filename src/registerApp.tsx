@@ -1,0 +1,21 @@
+import { registerRootComponent } from 'expo';
+import { ExpoRoot } from 'expo-router';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+
+import { createRuntime, RuntimeContext } from '@/hooks/runtime';
+import type { Services } from '@/services/services';
+
+/** Starts the app with `services`. An entry module calls it while it is evaluated. */
+export function registerApp(services: Services): void {
+  const runtime = createRuntime(services);
+  const routes = require.context('./app');
+  void preventAutoHideAsync();
+
+  registerRootComponent(function App() {
+    return (
+      <RuntimeContext value={runtime}>
+        <ExpoRoot context={routes} />
+      </RuntimeContext>
+    );
+  });
+}

@@ -1,0 +1,3 @@
+module.exports = function stopBrowserTests() {
+  return globalThis.devServer.stop();
+};
