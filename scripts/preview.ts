@@ -32,8 +32,8 @@ export async function launchPreview(page: Page, serverUrl: string, options: Prev
   await page.getByRole('heading').first().waitFor();
 }
 
-/** Opens the dev app as a phone with the user data of `options`. Requests to other hosts are blocked. */
-export async function openPreview(
+/** Creates a blank page that acts as a phone with the user data of `options`. Requests to other hosts are blocked. */
+export async function createPreviewPage(
   browser: Browser,
   serverUrl: string,
   options: PreviewOptions,
@@ -59,6 +59,15 @@ export async function openPreview(
   await page.routeWebSocket(/.*/, () => {});
   const session = await page.context().newCDPSession(page);
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+  return page;
+}
+
+export async function openPreview(
+  browser: Browser,
+  serverUrl: string,
+  options: PreviewOptions,
+): Promise<Page> {
+  const page = await createPreviewPage(browser, serverUrl, options);
   await launchPreview(page, serverUrl, options);
   return page;
 }

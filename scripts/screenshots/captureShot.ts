@@ -1,0 +1,75 @@
+import type { Browser, Page, Request } from 'playwright-core';
+
+import type { Language } from '@/i18n/language';
+import type { ColorScheme } from '@/theme/tokens';
+
+import { MOCK_PATH_PREFIX } from '../../dev/mockServer/mockUrl';
+import { createPreviewPage, launchPreview, type PreviewOptions } from '../preview';
+import type { Shot } from './shot';
+
+export interface Variant {
+  theme: ColorScheme;
+  language: Language;
+  width: 320 | 390;
+  fontScale: 1 | 2;
+}
+
+const DEFAULT_CLOCK = '2026-10-13T14:52';
+/** Longer than the delay between retries and than any transition. */
+const IDLE_DURATION_MS = 1200;
+
+/** Returns a function that resolves once `page` has had no stand-in request in flight for a while. */
+function trackRequests(page: Page): () => Promise<void> {
+  const pendingRequests = new Set<Request>();
+  let lastActivityAt = Date.now();
+  function finishRequest(request: Request): void {
+    if (pendingRequests.delete(request)) lastActivityAt = Date.now();
+  }
+  page.on('request', (request) => request.url().includes(MOCK_PATH_PREFIX) && pendingRequests.add(request));
+  page.on('requestfinished', finishRequest).on('requestfailed', finishRequest);
+  page.on('load', () => (lastActivityAt = Date.now()));
+
+  return async () => {
+    do await page.waitForTimeout(300);
+    while (pendingRequests.size > 0 || Date.now() - lastActivityAt < IDLE_DURATION_MS);
+  };
+}
+
+/** Returns the PNG of `shot` in `variant`, and prints the console's warnings. */
+export async function captureShot(
+  browser: Browser,
+  serverUrl: string,
+  shot: Shot,
+  variant: Variant,
+): Promise<Buffer> {
+  const { theme, language, width, fontScale } = variant;
+  const page = await createPreviewPage(browser, serverUrl, {
+    areaCodes: shot.areaCodes,
+    settings: { theme, ...shot.settings },
+    language,
+    width,
+  });
+  const waitForRequests = trackRequests(page);
+  const launch = ({ path = shot.path, params = shot.params }: PreviewOptions): Promise<void> =>
+    launchPreview(page, serverUrl, {
+      path,
+      params: { clock: DEFAULT_CLOCK, fontScale: String(fontScale), ...params },
+    });
+  page.on('pageerror', (error) => console.warn(`${shot.name}: ${error.message}`));
+  page.on('console', (message) => {
+    const isProblem = ['warning', 'error'].includes(message.type());
+    if (isProblem && !message.text().startsWith('Failed to load resource')) {
+      console.warn(`${shot.name}: ${message.text()}`);
+    }
+  });
+
+  try {
+    await launch({});
+    if (!shot.isLoading) await waitForRequests();
+    await shot.prepare?.({ page, language, waitForRequests, relaunch: launch });
+    if (!shot.isLoading) await waitForRequests();
+    return await page.screenshot();
+  } finally {
+    await page.context().close();
+  }
+}
