@@ -1,12 +1,13 @@
 import simplify from 'simplify-js';
 
-import { getRings, getSurfaceKm2, hasSurface } from './geometry';
-import { groupByDistrict, type Neighbourhood } from './neighbourhoods';
 
 import type { Position } from '@/domain/area';
 import { projectPosition } from '@/domain/grid';
 import type { BoundingBox, Ring } from '@/domain/polygon';
 import { decodePolyline, encodePolyline } from '@/domain/polyline';
+
+import { getRings, getSurfaceKm2, hasSurface } from './geometry';
+import { groupByDistrict, type Neighbourhood } from './neighbourhoods';
 
 const MAX_TOLERANCE_KM = 0.1;
 

@@ -1,9 +1,10 @@
+import { getGridCell } from '@/domain/grid';
+
 import { DISTRICT_CODE_CHANGES, DISTRICT_OVERRIDES, PROVINCES } from './corrections';
 import { getDistrictEnglishName } from './englishNames';
 import { readSourceDistricts } from './mapSource';
 import { groupByDistrict, type Neighbourhood } from './neighbourhoods';
 
-import { getGridCell } from '@/domain/grid';
 
 const POSITION_DECIMAL_COUNT = 5;
 

@@ -1,9 +1,10 @@
+import type { Position } from '@/domain/area';
+
 import { CODE_RANGE_CHANGES, DISTRICT_CODE_CHANGES, DOKDO, POSITION_OVERRIDES, RENAMES } from './corrections';
 import { getNeighbourhoodEnglishName } from './englishNames';
 import { findRepresentativePoint, getRings, type PolygonCoordinates } from './geometry';
 import { readSourceNeighbourhoods, type SourceFeature } from './mapSource';
 
-import type { Position } from '@/domain/area';
 
 export interface Neighbourhood {
   districtCode: string;

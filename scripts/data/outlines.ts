@@ -1,11 +1,12 @@
 import type { FeatureCollection, MultiPolygon, Polygon } from 'geojson';
 import { applyCommands } from 'mapshaper';
 
+import { encodePolyline } from '@/domain/polyline';
+
 import { PROVINCE_CODE_CHANGES } from './corrections';
 import { getCoordinates, getRings } from './geometry';
 import { readSourceProvinces } from './mapSource';
 
-import { encodePolyline } from '@/domain/polyline';
 
 type ProvinceLayer = FeatureCollection<Polygon | MultiPolygon, { code: string }>;
 

@@ -1,10 +1,11 @@
+import districts from '@/data/boundaries.json';
+
 import type { Area, Position } from './area';
 import { getAreaByCode } from './catalogue';
 import { getGridCell } from './grid';
 import { type BoundingBox, getBoxDistanceKm, getEdgeDistanceKm, isInsideRings } from './polygon';
 import { decodePolyline } from './polyline';
 
-import districts from '@/data/boundaries.json';
 
 /** A position further than this from every boundary is outside the service area. */
 const MAX_DISTANCE_KM = 10;

@@ -1,6 +1,7 @@
+import catalogue from '@/data/catalogue.json';
+
 import type { Area, AreaNames } from './area';
 
-import catalogue from '@/data/catalogue.json';
 
 /** A province (two-digit code) or a district (five-digit code). Sejong's only district has empty names. */
 export interface Division {

@@ -1,6 +1,7 @@
+import table from '@/data/lunarYears.json';
+
 import { DAY_MS } from './time';
 
-import table from '@/data/lunarYears.json';
 
 export interface LunarDate {
   lunarYear: number;

@@ -1,7 +1,8 @@
+import fullMoons from '@/data/fullMoons.json';
+
 import { getLunarDate } from './lunarCalendar';
 import { DAY_MS, getKstDate } from './time';
 
-import fullMoons from '@/data/fullMoons.json';
 
 const MOON_PHASE_NAMES = [
   'new',

@@ -1,7 +1,8 @@
+import encodedOutlines from '@/data/provinceOutlines.json';
+
 import type { Ring } from './polygon';
 import { decodePolyline } from './polyline';
 
-import encodedOutlines from '@/data/provinceOutlines.json';
 
 export interface ProvinceOutline {
   code: string;

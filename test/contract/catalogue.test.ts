@@ -1,7 +1,8 @@
-import { readReferenceTable } from '../utils/referenceFiles';
 
 import type { AreaNames } from '@/domain/area';
 import { getAllAreas } from '@/domain/catalogue';
+
+import { readReferenceTable } from '../utils/referenceFiles';
 
 const DOKDO_CODE = '4794033000';
 const GUJI_CODE = '2771038000';

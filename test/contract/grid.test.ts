@@ -1,6 +1,7 @@
+import { getGridCell } from '@/domain/grid';
+
 import { readReferenceTable } from '../utils/referenceFiles';
 
-import { getGridCell } from '@/domain/grid';
 
 test("the projection reproduces every cell of KMA's table that agrees with its own coordinates", () => {
   const rows = readReferenceTable('reference/kma-area-grid.csv').filter(

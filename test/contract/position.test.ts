@@ -1,7 +1,8 @@
-import { readReferenceTable } from '../utils/referenceFiles';
 
 import { findAreaByPosition } from '@/domain/areaLookup';
 import { getDistrictCode } from '@/domain/catalogue';
+
+import { readReferenceTable } from '../utils/referenceFiles';
 
 describe('one random position in each administrative neighbourhood', () => {
   const results = readReferenceTable('reference/location-samples.csv').map((row) => ({

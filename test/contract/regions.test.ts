@@ -1,8 +1,9 @@
-import { readReferenceTable } from '../utils/referenceFiles';
 
 import { getAllAreas, getDistrictAreas } from '@/domain/catalogue';
 import { getForecastRegions } from '@/domain/forecastRegions';
 import { AREA_REGION_IDS } from '@/domain/temperatureRegions';
+
+import { readReferenceTable } from '../utils/referenceFiles';
 
 describe('mid-range regions', () => {
   test('match the expected regions in all 256 districts', () => {
