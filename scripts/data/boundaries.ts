@@ -1,6 +1,5 @@
 import simplify from 'simplify-js';
 
-
 import type { Position } from '@/domain/area';
 import { projectPosition } from '@/domain/grid';
 import type { BoundingBox, Ring } from '@/domain/polygon';

@@ -5,7 +5,6 @@ import { getDistrictEnglishName } from './englishNames';
 import { readSourceDistricts } from './mapSource';
 import { groupByDistrict, type Neighbourhood } from './neighbourhoods';
 
-
 const POSITION_DECIMAL_COUNT = 5;
 
 function formatRow({ codeSuffix, name, englishName, position }: Neighbourhood): string {

@@ -5,7 +5,6 @@ import { getNeighbourhoodEnglishName } from './englishNames';
 import { findRepresentativePoint, getRings, type PolygonCoordinates } from './geometry';
 import { readSourceNeighbourhoods, type SourceFeature } from './mapSource';
 
-
 export interface Neighbourhood {
   districtCode: string;
   /** The last five digits of the area code. */

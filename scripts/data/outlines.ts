@@ -7,7 +7,6 @@ import { PROVINCE_CODE_CHANGES } from './corrections';
 import { getCoordinates, getRings } from './geometry';
 import { readSourceProvinces } from './mapSource';
 
-
 type ProvinceLayer = FeatureCollection<Polygon | MultiPolygon, { code: string }>;
 
 // mapshaper simplifies a shared border once, so neighbouring provinces neither overlap nor leave a gap.

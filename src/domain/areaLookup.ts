@@ -6,7 +6,6 @@ import { getGridCell } from './grid';
 import { type BoundingBox, getBoxDistanceKm, getEdgeDistanceKm, isInsideRings } from './polygon';
 import { decodePolyline } from './polyline';
 
-
 /** A position further than this from every boundary is outside the service area. */
 const MAX_DISTANCE_KM = 10;
 

@@ -2,7 +2,6 @@ import catalogue from '@/data/catalogue.json';
 
 import type { Area, AreaNames } from './area';
 
-
 /** A province (two-digit code) or a district (five-digit code). Sejong's only district has empty names. */
 export interface Division {
   code: string;

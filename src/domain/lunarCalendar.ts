@@ -2,7 +2,6 @@ import table from '@/data/lunarYears.json';
 
 import { DAY_MS } from './time';
 
-
 export interface LunarDate {
   lunarYear: number;
   lunarMonth: number;

@@ -3,7 +3,6 @@ import fullMoons from '@/data/fullMoons.json';
 import { getLunarDate } from './lunarCalendar';
 import { DAY_MS, getKstDate } from './time';
 
-
 const MOON_PHASE_NAMES = [
   'new',
   'waxingCrescent',

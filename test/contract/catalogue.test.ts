@@ -1,4 +1,3 @@
-
 import type { AreaNames } from '@/domain/area';
 import { getAllAreas } from '@/domain/catalogue';
 

@@ -2,7 +2,6 @@ import { getGridCell } from '@/domain/grid';
 
 import { readReferenceTable } from '../utils/referenceFiles';
 
-
 test("the projection reproduces every cell of KMA's table that agrees with its own coordinates", () => {
   const rows = readReferenceTable('reference/kma-area-grid.csv').filter(
     (row) => row.projection_matches === '1',

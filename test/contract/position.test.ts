@@ -1,4 +1,3 @@
-
 import { findAreaByPosition } from '@/domain/areaLookup';
 import { getDistrictCode } from '@/domain/catalogue';
 

@@ -1,4 +1,3 @@
-
 import { getAllAreas, getDistrictAreas } from '@/domain/catalogue';
 import { getForecastRegions } from '@/domain/forecastRegions';
 import { AREA_REGION_IDS } from '@/domain/temperatureRegions';
