@@ -1,11 +1,10 @@
 import axios, { type AxiosResponse } from 'axios';
 
+import { DAY_MS, floorToKstInterval, SECOND_MS } from '@/domain/time';
 
 import { findBodyError } from './envelope';
 import { createStatusError } from './errorClassification';
 import { ProviderError } from './providerError';
-
-import { DAY_MS, floorToKstInterval, SECOND_MS } from '@/domain/time';
 
 export const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
 

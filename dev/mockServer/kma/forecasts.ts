@@ -2,7 +2,6 @@ import { addDays, DAY_MS, getKstDate, HOUR_MS, MINUTE_MS, parseCompactTimestamp 
 
 import { createKmaResponse, createServiceError } from '../responses';
 import type { HandlerTable, OperationHandler } from '../types';
-
 import { createGridReplayHandler, createMidReplayHandler } from './forecastReplay';
 import { createObservationRows, createShortRows, createUltraShortRows, type GridIssue } from './gridRows';
 import { createMidLandRow, createMidTemperatureRow, type MidIssue } from './midRows';

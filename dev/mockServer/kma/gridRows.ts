@@ -10,7 +10,6 @@ import {
 } from '@/domain/time';
 
 import { simulateExtremes, simulateWeather, type WeatherContext } from '../weatherModel';
-
 import {
   type AmountFormat,
   type CategoryFields,

@@ -1,8 +1,7 @@
+import type { ForecastSlot } from '@/domain/weather';
 
 import type { SlotValues } from './gridRows';
 import { readPercentage, readPtyCode, readSkyCode, readWindDirection } from './values';
-
-import type { ForecastSlot } from '@/domain/weather';
 
 type SharedSlotFields = Omit<ForecastSlot, 'tempC' | 'precipitation' | 'snow' | 'windMs'>;
 

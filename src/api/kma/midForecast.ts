@@ -1,6 +1,3 @@
-import { createKmaRequest, fetchFirstPublishedIssue } from './request';
-import { readPercentage, readTemperature } from './values';
-
 import type { ApiClient } from '@/api/client';
 import { getFirstRow, parseEnvelope } from '@/api/envelope';
 import { ProviderError } from '@/api/providerError';
@@ -15,6 +12,8 @@ import {
   SKY_CODE,
 } from '@/domain/weather';
 
+import { createKmaRequest, fetchFirstPublishedIssue } from './request';
+import { readPercentage, readTemperature } from './values';
 
 const SERVICE = '1360000/MidFcstInfoService';
 const PAGE_SIZE = 10; // An issue has one row.

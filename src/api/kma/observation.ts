@@ -1,3 +1,11 @@
+import type { ApiClient } from '@/api/client';
+import { parseEnvelope } from '@/api/envelope';
+import type { Row } from '@/api/rowFields';
+import type { GridCell } from '@/domain/area';
+import { listObservationTimes } from '@/domain/issueTimes';
+import type { Instant } from '@/domain/time';
+import type { Observation } from '@/domain/weather';
+
 import { assertHasField, readBaseTime, readCategory } from './gridRows';
 import { fetchAllGridRows, fetchFirstPublishedIssue } from './request';
 import {
@@ -8,15 +16,6 @@ import {
   readWindDirection,
   readWindSpeed,
 } from './values';
-
-import type { ApiClient } from '@/api/client';
-import { parseEnvelope } from '@/api/envelope';
-import type { Row } from '@/api/rowFields';
-import type { GridCell } from '@/domain/area';
-import { listObservationTimes } from '@/domain/issueTimes';
-import type { Instant } from '@/domain/time';
-import type { Observation } from '@/domain/weather';
-
 
 const OPERATION = 'getUltraSrtNcst';
 const PAGE_SIZE = 20; // An observation has 8 rows.

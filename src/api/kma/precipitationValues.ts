@@ -1,8 +1,7 @@
-import { readHourlyAmount } from './values';
-
 import { readText } from '@/api/rowFields';
 import { NO_PRECIPITATION, type Precipitation } from '@/domain/precipitation';
 
+import { readHourlyAmount } from './values';
 
 const NONE_TEXTS = ['강수없음', '적설없음', '0', '-'];
 const INTENSITY_LEVELS = [1, 2, 3] as const;

@@ -1,9 +1,3 @@
-import { readSharedSlotFields } from './forecastSlot';
-import { assertHasField, groupRowsBySlot, readBaseTime, type SlotValues } from './gridRows';
-import { readPrecipitationAmount, readPrecipitationCode } from './precipitationValues';
-import { fetchAllGridRows, fetchFirstPublishedIssue, fetchGridPage } from './request';
-import { readTemperature, readWindSpeed, readWindSpeedFromComponents } from './values';
-
 import type { ApiClient } from '@/api/client';
 import { parseEnvelope } from '@/api/envelope';
 import { ProviderError } from '@/api/providerError';
@@ -25,6 +19,11 @@ import {
 } from '@/domain/time';
 import type { DailyExtremes, ForecastSlot, HourlyTemperature, ShortForecast } from '@/domain/weather';
 
+import { readSharedSlotFields } from './forecastSlot';
+import { assertHasField, groupRowsBySlot, readBaseTime, type SlotValues } from './gridRows';
+import { readPrecipitationAmount, readPrecipitationCode } from './precipitationValues';
+import { fetchAllGridRows, fetchFirstPublishedIssue, fetchGridPage } from './request';
+import { readTemperature, readWindSpeed, readWindSpeedFromComponents } from './values';
 
 const OPERATION = 'getVilageFcst';
 

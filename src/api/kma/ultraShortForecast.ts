@@ -1,9 +1,3 @@
-import { readSharedSlotFields } from './forecastSlot';
-import { assertHasField, groupRowsBySlot, readBaseTime, type SlotValues } from './gridRows';
-import { readPrecipitationAmount } from './precipitationValues';
-import { fetchAllGridRows, fetchFirstPublishedIssue } from './request';
-import { readTemperature, readWindSpeed } from './values';
-
 import type { ApiClient } from '@/api/client';
 import { parseEnvelope } from '@/api/envelope';
 import type { Row } from '@/api/rowFields';
@@ -12,6 +6,11 @@ import { listUltraShortIssueTimes, normalizeUltraShortIssueTime } from '@/domain
 import type { Instant } from '@/domain/time';
 import type { ForecastSlot, UltraShortForecast } from '@/domain/weather';
 
+import { readSharedSlotFields } from './forecastSlot';
+import { assertHasField, groupRowsBySlot, readBaseTime, type SlotValues } from './gridRows';
+import { readPrecipitationAmount } from './precipitationValues';
+import { fetchAllGridRows, fetchFirstPublishedIssue } from './request';
+import { readTemperature, readWindSpeed } from './values';
 
 const OPERATION = 'getUltraSrtFcst';
 const PAGE_SIZE = 100; // An issue has 66 rows.
