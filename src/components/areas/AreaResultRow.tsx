@@ -1,0 +1,69 @@
+import { memo, type ReactElement } from 'react';
+import { Text as NativeText, StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import type { Area } from '@/domain/area';
+import { findMatchingAlias, getMatchLength } from '@/domain/search/highlight';
+import { useAddArea } from '@/hooks/useAddArea';
+import { formatParentNames, getAreaNames } from '@/i18n/areaNames';
+import { useLanguage, useMessages } from '@/i18n/language';
+import { areaMessages } from '@/i18n/messages/areas';
+import { useSavedAreas } from '@/stores/savedAreas';
+import { spacing } from '@/theme/tokens';
+
+import { joinSpokenParts } from './spokenText';
+
+interface AreaResultRowProps {
+  area: Area;
+  /** The part of the name that matches it is underlined. */
+  query?: string;
+}
+
+/** An area with all three levels of its name. Pressing it saves the area. */
+export const AreaResultRow = memo(function AreaResultRow({
+  area,
+  query = '',
+}: AreaResultRowProps): ReactElement {
+  const language = useLanguage();
+  const messages = useMessages(areaMessages);
+  const addArea = useAddArea();
+  const isSaved = useSavedAreas((state) => state.savedAreas.some(({ areaCode }) => areaCode === area.code));
+  const { province, district, neighbourhood } = getAreaNames(area, language);
+  const matchLength = getMatchLength(neighbourhood, query);
+  const alias = findMatchingAlias(area, query);
+
+  return (
+    <Touchable
+      label={joinSpokenParts([neighbourhood, alias, `${province} ${district}`, isSaved && messages.saved])}
+      onPress={() => addArea(area.code)}
+      style={styles.row}
+    >
+      <View style={styles.names}>
+        <View style={styles.title}>
+          <Text variant="row">
+            <NativeText style={styles.match}>{neighbourhood.slice(0, matchLength)}</NativeText>
+            {neighbourhood.slice(matchLength)}
+          </Text>
+          {alias && (
+            <Text variant="secondary" color="secondaryText" style={styles.match}>
+              {alias}
+            </Text>
+          )}
+        </View>
+        <Text variant="secondary" color="secondaryText">
+          {formatParentNames(area, language)}
+        </Text>
+      </View>
+      {isSaved && <Icon name="check" color="secondaryText" />}
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: 10 },
+  names: { flex: 1 },
+  title: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
+  match: { textDecorationLine: 'underline' },
+});

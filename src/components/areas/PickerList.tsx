@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { FlatList, type FlatListProps, StyleSheet } from 'react-native';
+
+import { useScrollProps } from '@/components/ui/useScrollProps';
+import { spacing } from '@/theme/tokens';
+
+/** Few rows are mounted, because each keystroke renders all of them again. */
+const WINDOW_SIZE = 5;
+
+/** A list of areas or divisions whose rows can be pressed while the keyboard is open. */
+export function PickerList<Item extends { code: string }>(props: FlatListProps<Item>): ReactElement {
+  const { contentContainerStyle, indicatorStyle } = useScrollProps();
+  return (
+    <FlatList
+      keyExtractor={({ code }) => code}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      windowSize={WINDOW_SIZE}
+      contentContainerStyle={[contentContainerStyle, styles.content]}
+      indicatorStyle={indicatorStyle}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: spacing.md },
+});

@@ -1,0 +1,31 @@
+const GWANGJU = ['광주광역시', '광주시', '광주', 'Gwangju'];
+
+/** Short and former names, by province or district code. A name without its 도, 시, 군 or 구 needs no entry. */
+export const divisionAliases: Record<string, string[]> = {
+  11: ['서울시'],
+  12: ['전라남도', '전남', 'Jeollanam-do', 'Jeonnam', 'South Jeolla'],
+  12210: GWANGJU,
+  12240: GWANGJU,
+  12270: GWANGJU,
+  12300: GWANGJU,
+  12330: GWANGJU,
+  26: ['부산시', 'Pusan'],
+  27: ['대구시'],
+  28: ['인천시'],
+  28125: ['중구', '동구', 'Jung-gu', 'Dong-gu'],
+  28155: ['중구', 'Jung-gu'],
+  28177: ['남구', 'Nam-gu'],
+  28275: ['서구', 'Seo-gu'],
+  28290: ['서구', 'Seo-gu'],
+  30: ['대전시'],
+  31: ['울산시'],
+  36: ['세종시', 'Sejong-si'],
+  43: ['충북', 'Chungbuk', 'North Chungcheong'],
+  44: ['충남', 'Chungnam', 'South Chungcheong'],
+  47: ['경북', 'Gyeongbuk', 'North Gyeongsang'],
+  47940: ['울릉도', 'Ulleungdo'],
+  48: ['경남', 'Gyeongnam', 'South Gyeongsang'],
+  50: ['제주도'],
+  51: ['강원도'],
+  52: ['전라북도', 'Jeollabuk-do', 'North Jeolla'],
+};

@@ -1,0 +1,67 @@
+import { compilePrefixPattern } from './hangul';
+
+/** The kinds of match, best first. */
+export const matchRanks = {
+  exactName: 0,
+  /** 성수2가1동 for 성수동2가. */
+  sameStemAndNumber: 1,
+  /** 서교 for 서교동, or 역삼1동 for 역삼동. */
+  sameStem: 2,
+  /** The query names only a province or a district. */
+  exactDivision: 3,
+  prefix: 4,
+  /** Initial consonants or an unfinished syllable account for the whole name: ㅅㄱㄷ for 서교동. */
+  partialName: 5,
+  partialPrefix: 6,
+  partialDivision: 7,
+  /** 대신동 for 동대신동1가. */
+  substring: 8,
+} as const;
+
+export interface NameMatcher {
+  /** Matches every key that has a rank, so that one test rejects nearly all keys. */
+  candidatePattern: RegExp;
+  getRank(key: string): number | null;
+}
+
+/** A stem and the numbering of an administrative name, which may be unfinished: 역삼1동, 성수1가제2동, 목1ㄷ. */
+const NUMBERED_NAME_PATTERN = /^([가-힣]+|[a-z]+)\d[\d가제도동ㄱㄷㅈgadon]*$/;
+const SUFFIXED_NAME_PATTERN = /^(?:(..+)본동|(.+)[동읍면]|(.+)(?:dong|eup|myeon))$/;
+const KEY_SUFFIX_SOURCE = '(?:본?동|[읍면로]|dong|eup|myeon)?(?:\\d(?:가|ga))?';
+
+/** Returns the pattern source of the stem of `term`. 제 is part of the stem in 홍제1동 but not in 목제1동. */
+function getStemSource(term: string): string {
+  const numberedStem = NUMBERED_NAME_PATTERN.exec(term)?.[1];
+  if (numberedStem) return numberedStem.replace(/(.)제$/, '$1제?');
+  return term.replace(SUFFIXED_NAME_PATTERN, '$1$2$3');
+}
+
+/** Returns whether the street number of `key` (the 2 of 성수동2가) is among those of `term`. */
+function hasSameStreetNumber(term: string, key: string): boolean {
+  const keyNumber = /\d/.exec(key)?.[0];
+  return keyNumber !== undefined && (/\d+/.exec(term)?.[0].includes(keyNumber) ?? false);
+}
+
+/** `term` holds only letters and digits. With `isComplete`, it does not match as a part of a name. */
+export function createNameMatcher(term: string, isComplete: boolean): NameMatcher {
+  const stemPattern = new RegExp(`^${getStemSource(term)}${KEY_SUFFIX_SOURCE}$`);
+  const prefixPattern = compilePrefixPattern(term);
+  const canBeSubstring = /^[가-힣]{2}/.test(term);
+
+  function getRank(key: string): number | null {
+    if (key === term) return matchRanks.exactName;
+    if (stemPattern.test(key)) {
+      return hasSameStreetNumber(term, key) ? matchRanks.sameStemAndNumber : matchRanks.sameStem;
+    }
+    if (isComplete) return null;
+    if (key.startsWith(term)) return matchRanks.prefix;
+    if (!prefixPattern.test(key)) return matchRanks.substring;
+    return key.length === term.length ? matchRanks.partialName : matchRanks.partialPrefix;
+  }
+
+  const anchoredSource = `${prefixPattern.source}|${stemPattern.source}`;
+  return {
+    candidatePattern: new RegExp(canBeSubstring ? `${anchoredSource}|${term}` : anchoredSource),
+    getRank,
+  };
+}

@@ -1,0 +1,34 @@
+import { router } from 'expo-router';
+import { Keyboard } from 'react-native';
+
+import type { AreaKey } from '@/domain/area';
+import { useMessages } from '@/i18n/language';
+import { areaMessages } from '@/i18n/messages/areas';
+import { MAX_SAVED_AREA_COUNT, saveArea } from '@/stores/savedAreas';
+import { selectPage } from '@/stores/selectedPage';
+import { showToast } from '@/stores/toast';
+
+/** Returns to the Weather tab, at the page of `areaKey`. */
+export function showWeatherPage(areaKey: AreaKey): void {
+  Keyboard.dismiss();
+  selectPage(areaKey);
+  router.dismissTo('/');
+}
+
+/** Returns a function that saves an area and shows its weather, or says why it cannot be saved. */
+export function useAddArea(): (areaCode: string) => void {
+  const messages = useMessages(areaMessages);
+  return (areaCode) => {
+    switch (saveArea(areaCode)) {
+      case 'saved':
+        return showWeatherPage(areaCode);
+      case 'duplicate':
+        return showToast({ message: messages.alreadySaved });
+      case 'full':
+        return showToast({
+          message: messages.limitReached(MAX_SAVED_AREA_COUNT),
+          action: { label: messages.manage, onPress: () => router.push('/areas') },
+        });
+    }
+  };
+}
