@@ -1,0 +1,15 @@
+import { fetchAirHistory } from '@/api/airkorea/history';
+import { airHistorySchema, type HourlyDust } from '@/domain/air/history';
+import { getReadingsExpiry } from '@/domain/air/readings';
+
+import { type ResourceState, useResource } from './resource';
+
+export function useAirHistory(stationName: string): ResourceState<HourlyDust[]> {
+  return useResource({
+    name: 'airHistory',
+    id: stationName,
+    schema: airHistorySchema,
+    fetchData: (client) => fetchAirHistory(client, stationName),
+    getExpiry: (_history, fetchedAt) => getReadingsExpiry(fetchedAt),
+  });
+}

@@ -1,0 +1,17 @@
+import { fetchAirReadings } from '@/api/airkorea/readings';
+import { type AirReading, airReadingsSchema, getReadingsExpiry } from '@/domain/air/readings';
+
+import { type Resource, type ResourceState, useResource } from './resource';
+
+const airReadingsResource: Resource<AirReading[]> = {
+  name: 'airReadings',
+  id: 'nationwide',
+  schema: airReadingsSchema,
+  fetchData: fetchAirReadings,
+  getExpiry: (_readings, fetchedAt) => getReadingsExpiry(fetchedAt),
+};
+
+/** The readings of every station. One request an hour serves all screens. */
+export function useAirReadings(): ResourceState<AirReading[]> {
+  return useResource(airReadingsResource);
+}
