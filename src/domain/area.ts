@@ -27,3 +27,7 @@ export const CURRENT_LOCATION = 'current';
 
 /** `CURRENT_LOCATION` or an area code. It identifies a Weather page and the badge source. */
 export type AreaKey = string;
+
+export function getCellId({ gridX, gridY }: GridCell): string {
+  return `${gridX},${gridY}`;
+}

@@ -1,4 +1,10 @@
-import { type Query, queryOptions, useQuery, type UseQueryOptions } from '@tanstack/react-query';
+import {
+  type Query,
+  type QueryClient,
+  queryOptions,
+  useQuery,
+  type UseQueryOptions,
+} from '@tanstack/react-query';
 import type * as v from 'valibot';
 
 import type { ApiClient } from '@/api/client';
@@ -21,6 +27,9 @@ export type ResourceName =
   | 'airStations'
   | 'airHistory'
   | 'dustForecast';
+
+/** Without an id, the key matches every resource of that name. */
+export type ResourceKey = [name: ResourceName, id?: string];
 
 /** One piece of provider data that loads, fails and ages by itself. */
 export interface Resource<Data> {
@@ -117,4 +126,14 @@ export function useResource<Data>(resource: Resource<Data>, enabled: boolean = t
     isFetching: query.isFetching,
     refetch: () => query.refetch({ cancelRefetch: false }),
   };
+}
+
+/** Requests those of `keys` that are on screen and have failed or expired. Resolves when they have all settled. */
+export async function refetchDueResources(queryClient: QueryClient, keys: ResourceKey[]): Promise<void> {
+  const predicate = (query: Query): boolean => query.state.status === 'error' || query.isStale();
+  await Promise.all(
+    keys.map((queryKey) =>
+      queryClient.refetchQueries({ queryKey, type: 'active', predicate }, { cancelRefetch: false }),
+    ),
+  );
 }

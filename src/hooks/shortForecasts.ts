@@ -1,0 +1,69 @@
+import * as v from 'valibot';
+
+import { fetchShortForecast, fetchTodayExtremes, fetchYesterdayTemperatures } from '@/api/kma/shortForecast';
+import { fetchUltraShortForecast } from '@/api/kma/ultraShortForecast';
+import { getCellId, type GridCell } from '@/domain/area';
+import { getShortExpiry, getUltraShortExpiry } from '@/domain/issueTimes';
+import { addDays, addMilliseconds, DAY_MS, parseKstDate } from '@/domain/time';
+import {
+  type DailyExtremes,
+  dailyExtremesSchema,
+  type HourlyTemperature,
+  hourlyTemperatureSchema,
+  type ShortForecast,
+  shortForecastSchema,
+  type UltraShortForecast,
+  ultraShortForecastSchema,
+} from '@/domain/weather';
+import { findYesterdayTemperature } from '@/domain/yesterday';
+
+import type { Resource } from './resource';
+
+const hourlyTemperaturesSchema = v.array(hourlyTemperatureSchema);
+
+export function createUltraShortForecastResource(cell: GridCell): Resource<UltraShortForecast> {
+  return {
+    name: 'ultraShortForecast',
+    id: getCellId(cell),
+    schema: ultraShortForecastSchema,
+    fetchData: (client, now) => fetchUltraShortForecast(client, cell, now),
+    getExpiry: ({ issuedAt }) => getUltraShortExpiry(issuedAt),
+  };
+}
+
+export function createShortForecastResource(cell: GridCell): Resource<ShortForecast> {
+  return {
+    name: 'shortForecast',
+    id: getCellId(cell),
+    schema: shortForecastSchema,
+    fetchData: (client, now) => fetchShortForecast(client, cell, now),
+    getExpiry: ({ issuedAt }) => getShortExpiry(issuedAt),
+  };
+}
+
+export function createTodayExtremesResource(cell: GridCell): Resource<DailyExtremes> {
+  return {
+    name: 'todayExtremes',
+    id: getCellId(cell),
+    schema: dailyExtremesSchema,
+    fetchData: (client, now) => fetchTodayExtremes(client, cell, now),
+    getExpiry: ({ date }) => parseKstDate(addDays(date, 1)),
+  };
+}
+
+/** The temperatures that were forecast around 24 hours before `observedAt`. One response covers three hours. */
+export function createYesterdayTemperaturesResource(
+  cell: GridCell,
+  observedAt: string,
+): Resource<HourlyTemperature[]> {
+  return {
+    name: 'yesterdayTemperatures',
+    id: getCellId(cell),
+    schema: hourlyTemperaturesSchema,
+    fetchData: (client) => fetchYesterdayTemperatures(client, cell, observedAt),
+    getExpiry: (temperatures, fetchedAt) =>
+      findYesterdayTemperature(temperatures, observedAt) === null
+        ? fetchedAt
+        : addMilliseconds(fetchedAt, DAY_MS),
+  };
+}
