@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Animated, StyleSheet } from 'react-native';
 
 import { useMessages } from '@/i18n/language';
 import { commonMessages } from '@/i18n/messages/common';
@@ -17,13 +17,19 @@ const tabs = [
   { routeName: 'air', icon: 'air' },
 ] as const;
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+/** A screen hides the bar with the option `tabBarStyle: { display: 'none' }`. */
+export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactElement {
   const { colors } = useTheme();
   const messages = useMessages(commonMessages);
+  const { tabBarStyle } = descriptors[state.routes[state.index]!.key]!.options;
   return (
-    <View
+    <Animated.View
       role="tablist"
-      style={[styles.bar, { backgroundColor: colors.background, paddingBottom: insets.bottom || spacing.sm }]}
+      style={[
+        styles.bar,
+        { backgroundColor: colors.background, paddingBottom: insets.bottom || spacing.sm },
+        tabBarStyle,
+      ]}
     >
       {tabs.map(({ routeName, icon }) => {
         const isSelected = state.routes[state.index]?.name === routeName;
@@ -43,7 +49,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
           </Touchable>
         );
       })}
-    </View>
+    </Animated.View>
   );
 }
 
