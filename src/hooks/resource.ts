@@ -53,6 +53,11 @@ export interface ResourceState<Data> {
   refetch(): Promise<unknown>;
 }
 
+/** True until a resource with no cached data has either data or an error. */
+export function isFirstLoad({ data, error }: ResourceState<unknown>): boolean {
+  return data === undefined && error === null;
+}
+
 /** The delay before the next automatic request after a failure, or after receiving an overdue issue. */
 const POLL_INTERVAL_MS = 10 * MINUTE_MS;
 /** Mounting another screen does not repeat a request that failed within this time. */

@@ -16,7 +16,8 @@ export interface DailyForecast {
   days: ForecastDay[];
   /** The land and the temperature forecast. */
   midForecasts: ResourceState<{ issuedAt: string }>[];
-  isMidRangeStale: boolean;
+  /** The issue time of a mid-range forecast that is stale, if there is one. */
+  staleMidIssuedAt: string | undefined;
 }
 
 export function useDailyForecast(area: Area, { slots, shortForecast }: Timeline): DailyForecast {
@@ -36,8 +37,8 @@ export function useDailyForecast(area: Area, { slots, shortForecast }: Timeline)
   }, [slots, shortExtremes, todayExtremes, midTemperature.data, midLand.data, now]);
 
   const midForecasts = [midLand, midTemperature];
-  const isMidRangeStale = midForecasts.some(
-    ({ data }) => data && isForecastStale(getMidExpiry(data.issuedAt), now),
-  );
-  return { days, midForecasts, isMidRangeStale };
+  const staleMidIssuedAt = midForecasts
+    .flatMap(({ data }) => data?.issuedAt ?? [])
+    .find((issuedAt) => isForecastStale(getMidExpiry(issuedAt), now));
+  return { days, midForecasts, staleMidIssuedAt };
 }

@@ -10,6 +10,7 @@ const dateMessages = defineMessages({
     today: 'Today',
     tomorrow: 'Tomorrow',
     datePattern: 'D MMM',
+    shortDatePattern: 'D MMM',
   },
   ko: {
     weekdays: ['일', '월', '화', '수', '목', '금', '토'],
@@ -18,6 +19,7 @@ const dateMessages = defineMessages({
     today: '오늘',
     tomorrow: '내일',
     datePattern: 'M월 D일',
+    shortDatePattern: 'M.D',
   },
 });
 
@@ -38,6 +40,21 @@ export function formatFullWeekday(date: string, language: Language): string {
 /** `13 Oct`, `10월 13일`. */
 export function formatDate(date: string, language: Language): string {
   return formatKst(parseKstDate(date), dateMessages[language].datePattern);
+}
+
+/** `13 Oct`, `10.13`. */
+export function formatShortDate(date: string, language: Language): string {
+  return formatKst(parseKstDate(date), dateMessages[language].shortDatePattern);
+}
+
+/** `Tuesday 13 Oct`, `10월 13일 화요일`. */
+export function formatFullDate(date: string, language: Language): string {
+  const parts = [formatFullWeekday(date, language), formatDate(date, language)];
+  return (language === 'ko' ? parts.reverse() : parts).join(' ');
+}
+
+export function formatToday(language: Language): string {
+  return dateMessages[language].today;
 }
 
 /** Returns the word for yesterday, today or tomorrow, or null for any other `date`. */

@@ -20,8 +20,6 @@ const glyphs = {
   drizzle: '\uf01c',
   snowflake: '\uf076',
   umbrella: '\uf084',
-  sunrise: '\uf051',
-  sunset: '\uf052',
 } as const;
 
 export type WeatherIconName = keyof typeof glyphs;

@@ -11,7 +11,7 @@ export const locationMessages = defineMessages({
     servicesOffHint: 'Turn them on to see the weather where you are.',
     unavailable: 'Could not find your location',
     unavailableHint: 'Try again outdoors or with Wi-Fi on.',
-    lastKnown: 'Last known location',
+    lastKnown: 'This is your last known area.',
   },
   ko: {
     requestPermission: '현재 위치 사용하기',
@@ -23,6 +23,6 @@ export const locationMessages = defineMessages({
     servicesOffHint: '위치 서비스를 켜면 지금 있는 곳의 날씨를 알려드려요.',
     unavailable: '위치를 찾지 못했어요',
     unavailableHint: 'Wi-Fi를 켜거나 실외에서 다시 시도해 주세요.',
-    lastKnown: '마지막으로 확인한 위치예요',
+    lastKnown: '마지막으로 확인한 동네예요.',
   },
 });

@@ -30,6 +30,7 @@ export const weatherMessages = defineMessages({
     afternoon: 'PM',
     spokenMorning: 'morning',
     spokenAfternoon: 'afternoon',
+    hoursTitle: 'Hourly forecast',
     noHours: 'No hourly forecast for this day',
   },
   ko: {
@@ -61,6 +62,7 @@ export const weatherMessages = defineMessages({
     afternoon: '오후',
     spokenMorning: '오전',
     spokenAfternoon: '오후',
+    hoursTitle: '시간별 예보',
     noHours: '이 날은 시간별 예보가 없어요',
   },
 });
