@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import { type ReactElement, useEffect } from 'react';
 
 import { useAppLifecycle } from '@/hooks/appState';
+import { useBadgeSync } from '@/hooks/useBadgeSync';
 import { useMessages } from '@/i18n/language';
 import { commonMessages } from '@/i18n/messages/common';
 import { retryFailedWrites, useFailedWrites } from '@/stores/persistedStore';
@@ -26,11 +27,20 @@ function useWriteFailureToast(): void {
 export function RootStack(): ReactElement {
   const { colors } = useTheme();
   useAppLifecycle();
+  useBadgeSync();
   useWriteFailureToast();
   return (
     <>
       <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}>
         <Stack.Screen name="(tabs)" />
+        <Stack.Screen
+          name="share"
+          options={{
+            presentation: 'transparentModal',
+            animation: 'fade',
+            contentStyle: { backgroundColor: 'transparent' },
+          }}
+        />
       </Stack>
       <ToastHost />
     </>

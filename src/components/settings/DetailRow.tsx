@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '@/components/ui/Text';
+import { spacing } from '@/theme/tokens';
+
+/** A name with a grey value at the right. The value moves to its own line when both do not fit. */
+export function DetailRow({ name, value }: { name: string; value: string }): ReactElement {
+  return (
+    <View accessible aria-label={`${name}, ${value}`} style={styles.row}>
+      <Text style={styles.name}>{name}</Text>
+      <Text variant="secondary" color="secondaryText">
+        {value}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+    paddingVertical: spacing.xs + 2,
+  },
+  name: { flexShrink: 1 },
+});
