@@ -1,11 +1,11 @@
 import type { AreaNames } from '@/domain/area';
 import type { AreaPreliminaryWarning, AreaWarning } from '@/domain/warnings/areaWarnings';
-import type { Warning, ZoneGroup } from '@/domain/warnings/warningStatus';
+import type { Warning, WarningLevel, ZoneGroup } from '@/domain/warnings/warningStatus';
 import { getCityName } from '@/domain/warnings/zones';
 
 import { formatDate } from './dates';
 import type { Language } from './language';
-import { adviceMessages, warningMessages } from './messages/warnings';
+import { adviceMessages } from './messages/warnings';
 
 type Hazard = keyof typeof adviceMessages.en;
 
@@ -22,6 +22,12 @@ const ENGLISH_HAZARD_NAMES: Record<Hazard, string> = {
   한파: 'Cold wave',
   호우: 'Heavy rain',
   황사: 'Yellow dust',
+};
+
+const ENGLISH_LEVEL_NAMES: Record<WarningLevel, string> = {
+  advisory: 'advisory',
+  warning: 'warning',
+  emergency: 'emergency warning',
 };
 
 /** By a subzone's whole name, or by what follows the name of its city. */
@@ -70,7 +76,7 @@ export function getAdvice(hazard: string, language: Language): string | null {
 export function formatWarningName({ name, hazard, level }: Warning, language: Language): string {
   if (language === 'ko' || level === null) return name;
   const hazardName = isKnownHazard(hazard) ? ENGLISH_HAZARD_NAMES[hazard] : hazard;
-  return `${hazardName} ${warningMessages.en.levels[level].toLowerCase()}`;
+  return `${hazardName} ${ENGLISH_LEVEL_NAMES[level]}`;
 }
 
 /** `강릉산지`, `mountains`. An unknown zone keeps KMA's text. */

@@ -101,7 +101,7 @@ export const SUBZONES: Record<string, Record<string, Subzones>> = {
     ...splitByElevation('고성', ['수동면'], ['간성읍']),
     ...splitByElevation('동해', ['달방동', '비천동', '삼화동', '신흥동', '이기동', '이로동']),
     ...splitByElevation('삼척', ['가곡면', '노곡면', '도계읍', '미로면', '신기면', '하장면']),
-    ...splitByElevation('속초', [], ['노학동', '대포동', '도문동', '설악동']),
+    ...splitByElevation('속초', [], ['교동', '노학동', '대포동', '도문동', '설악동']),
     ...splitByElevation('양구', ['해안면']),
     ...splitByElevation('양양', ['서면'], ['강현면', '현북면']),
     ...splitByElevation('인제', ['기린면', '북면', '상남면', '서화면']),

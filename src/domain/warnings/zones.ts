@@ -88,6 +88,8 @@ function indexZones(): Map<string, ZonePath[]> {
   const index = new Map([[NATIONWIDE_NAME, [NATIONWIDE_PATH]]]);
   for (const smallestZone of listSmallestZones()) {
     smallestZone.forEach((name, depth) => {
+      // The name 경상북도 is the region, which is the province without 울릉도.독도.
+      if (depth === 0 && !REGION_NAMES[name]) return;
       const key = normalizeName(name);
       const paths = index.get(key) ?? [];
       const path = smallestZone.slice(0, depth + 1);
