@@ -8,17 +8,12 @@ import { getGradeColor } from './gradeColors';
 
 const DOT_SIZE = 9;
 
-/** A dot in the colour of `grade`, or a grey ring without one. It always stands beside the grade's word. */
+/** A dot in the colour of `grade`, or grey without one. It always stands beside the grade's word. */
 export function GradeDot({ grade }: { grade: Grade | null }): ReactElement {
-  const color = useTheme().colors[getGradeColor(grade)];
-  return (
-    <View
-      testID="grade-dot"
-      style={[styles.dot, { borderColor: color, backgroundColor: grade === null ? 'transparent' : color }]}
-    />
-  );
+  const backgroundColor = useTheme().colors[getGradeColor(grade)];
+  return <View testID="grade-dot" style={[styles.dot, { backgroundColor }]} />;
 }
 
 const styles = StyleSheet.create({
-  dot: { width: DOT_SIZE, height: DOT_SIZE, borderRadius: DOT_SIZE / 2, borderWidth: 1 },
+  dot: { width: DOT_SIZE, height: DOT_SIZE, borderRadius: DOT_SIZE / 2 },
 });

@@ -1,13 +1,7 @@
 import type { Area } from '../area';
 import { getProvinceCode } from '../catalogue';
-import {
-  type Concentrations,
-  createConcentrations,
-  getOverallGrade,
-  type Grade,
-  roundConcentration,
-} from './grades';
-import { type AirReading, getPrevailingHour, selectCurrentReadings } from './readings';
+import { createConcentrations, getOverallGrade, roundConcentration } from './grades';
+import { type AirMeasurement, type AirReading, getPrevailingHour, selectCurrentReadings } from './readings';
 import type { AirStation } from './stations';
 
 /** The catalogue's province codes with AirKorea's short names, in the customary order. */
@@ -32,10 +26,8 @@ const PROVINCE_NAMES = new Map([
 
 export const PROVINCE_ORDER = [...PROVINCE_NAMES.values()];
 
-export interface ProvinceAverage extends Concentrations {
+export interface ProvinceAverage extends AirMeasurement {
   province: string;
-  measuredAt: string | null;
-  grade: Grade | null;
 }
 
 /** Returns AirKorea's short name of the province of `area`. */

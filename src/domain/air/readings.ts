@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 import { isMeasurementStale } from '../staleness';
 import { addMilliseconds, floorToKstInterval, HOUR_MS, type Instant, MINUTE_MS } from '../time';
-import { GRADES, POLLUTANTS } from './grades';
+import { GRADES, type Pollutant, POLLUTANTS } from './grades';
 
 const MISSING_REASONS = ['communication', 'calibration', 'maintenance', 'invalidData', 'other'] as const;
 export type MissingReason = (typeof MISSING_REASONS)[number];
@@ -30,6 +30,9 @@ const airReadingSchema = v.object({
 
 export const airReadingsSchema = v.array(airReadingSchema);
 export type AirReading = v.InferOutput<typeof airReadingSchema>;
+
+/** What a station's reading and a province's average have in common. */
+export type AirMeasurement = Pick<AirReading, Pollutant | 'measuredAt' | 'grade'>;
 
 /** Nearly every station has reported an hour by this time after it. */
 export const PUBLICATION_DELAY_MS = 15 * MINUTE_MS;

@@ -1,0 +1,85 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { findWorstPollutant, getGrade, PARTICULATES, type Pollutant } from '@/domain/air/grades';
+import type { ProvinceAverage } from '@/domain/air/provinces';
+import { describeConcentrations, formatConcentration, formatGrade, joinLabelParts } from '@/i18n/airFormats';
+import { formatAirName } from '@/i18n/airNames';
+import { useLanguage, useMessages } from '@/i18n/language';
+import { airMessages } from '@/i18n/messages/air';
+import { useTheme } from '@/theme/theme';
+import { spacing } from '@/theme/tokens';
+
+import { GradeLabel } from './GradeLabel';
+import { openProvince } from './navigation';
+
+export const PROVINCE_ROW_HEIGHT = 48;
+
+/** The widest grade word with its dot, and the narrowest window that fits three columns, at the default text size. */
+const GRADE_COLUMN_WIDTHS = { ko: 84, en: 90 };
+const MIN_SINGLE_LINE_WIDTHS = { ko: 320, en: 375 };
+
+/** Returns the gas that sets the grade when the two displayed particulates do not explain it. */
+function findCausingGas(average: ProvinceAverage): Pollutant | null {
+  const pollutant = findWorstPollutant(average)?.pollutant;
+  const isExplained = PARTICULATES.some(
+    (particulate) => getGrade(particulate, average[particulate]) === average.grade,
+  );
+  return !pollutant || isExplained ? null : pollutant;
+}
+
+export function ProvinceRow({ average }: { average: ProvinceAverage }): ReactElement {
+  const language = useLanguage();
+  const messages = useMessages(airMessages);
+  const { fontScale } = useTheme();
+  const isSingleLine = useWindowDimensions().width >= MIN_SINGLE_LINE_WIDTHS[language] * fontScale;
+  const name = formatAirName(average.province, language);
+  const gas = findCausingGas(average);
+  const label = joinLabelParts([
+    name,
+    formatGrade(average.grade, language),
+    gas && messages.dueTo(messages.names[gas]),
+    describeConcentrations(average, PARTICULATES, language),
+  ]);
+
+  return (
+    <Touchable label={label} onPress={() => openProvince(average.province)} style={styles.row}>
+      <View style={[styles.main, isSingleLine && styles.singleLine]}>
+        <Text variant="row" style={styles.name}>
+          {name}
+        </Text>
+        <Text variant="secondary" color="secondaryText">
+          {PARTICULATES.map((pollutant) => formatConcentration(pollutant, average[pollutant])).join(' · ')}
+        </Text>
+      </View>
+      <View style={{ width: GRADE_COLUMN_WIDTHS[language] * fontScale }}>
+        <GradeLabel grade={average.grade} />
+        {gas && (
+          <Text variant="caption" color="secondaryText" align="right">
+            {messages.dueTo(messages.shortNames[gas])}
+          </Text>
+        )}
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: PROVINCE_ROW_HEIGHT,
+    paddingVertical: spacing.xs,
+  },
+  main: { flex: 1 },
+  singleLine: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
+  name: { flexShrink: 1 },
+});

@@ -1,0 +1,83 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { StaleContent } from '@/components/ui/StaleContent';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { POLLUTANTS } from '@/domain/air/grades';
+import { type AirMeasurement, isReadingStale } from '@/domain/air/readings';
+import { describeConcentrations, formatGrade, formatMeasuredAt, joinLabelParts } from '@/i18n/airFormats';
+import { formatTime } from '@/i18n/dates';
+import { useLanguage } from '@/i18n/language';
+import { spacing } from '@/theme/tokens';
+
+import { ConcentrationGrid } from './ConcentrationGrid';
+import { GradeLabel } from './GradeLabel';
+
+/** At the default text size, with a title of one line. */
+export const READING_SUMMARY_HEIGHT = 97;
+
+interface ReadingSummaryProps {
+  title: string;
+  measurement: AirMeasurement;
+  now: Date;
+  onPress?: () => void;
+}
+
+/** A row with the hour, the overall grade and the six values of a station or a province. */
+export function ReadingSummary({ title, measurement, now, onPress }: ReadingSummaryProps): ReactElement {
+  const language = useLanguage();
+  const { grade, measuredAt } = measurement;
+  const label = joinLabelParts([
+    title,
+    formatGrade(grade, language),
+    grade === null ? null : describeConcentrations(measurement, POLLUTANTS, language),
+    formatMeasuredAt(measuredAt, now, language),
+  ]);
+  const content = (
+    <StaleContent isStale={isReadingStale(measuredAt, now)}>
+      <View style={styles.heading}>
+        <View style={styles.titles}>
+          <Text variant="row" style={styles.title}>
+            {title}
+          </Text>
+          {measuredAt && (
+            <Text variant="caption" color="secondaryText">
+              {formatTime(measuredAt, now, language)}
+            </Text>
+          )}
+        </View>
+        <GradeLabel grade={grade} />
+      </View>
+      <ConcentrationGrid concentrations={measurement} />
+    </StaleContent>
+  );
+  return onPress ? (
+    <Touchable label={label} onPress={onPress} style={styles.row}>
+      {content}
+    </Touchable>
+  ) : (
+    <View accessible aria-label={label} style={styles.row}>
+      {content}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: spacing.xs, paddingVertical: spacing.md },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
+  titles: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    flexShrink: 1,
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+  },
+  title: { flexShrink: 1 },
+});

@@ -1,0 +1,145 @@
+import { type ReactElement, useCallback, useMemo, useState } from 'react';
+import { type AccessibilityActionEvent, ScrollView, StyleSheet, View } from 'react-native';
+
+import { StaleContent } from '@/components/ui/StaleContent';
+import { Text } from '@/components/ui/Text';
+import type { Size } from '@/components/ui/zoomGeometry';
+import { GRADES } from '@/domain/air/grades';
+import {
+  createDotPath,
+  createMarkers,
+  getMapPoint,
+  type MapPoint,
+  sortMarkersByDistance,
+  type StationMarker,
+} from '@/domain/air/mapGeometry';
+import { type AirReading, getPrevailingHour, isReadingStale } from '@/domain/air/readings';
+import { useAirArea } from '@/hooks/useAirArea';
+import { useAirStations } from '@/hooks/useAirStations';
+import { useNow } from '@/hooks/useNow';
+import { formatGrade, formatMeasuredAt, joinLabelParts } from '@/i18n/airFormats';
+import { formatAirName } from '@/i18n/airNames';
+import { useLanguage, useMessages } from '@/i18n/language';
+import { airMessages } from '@/i18n/messages/air';
+import { commonMessages } from '@/i18n/messages/common';
+import { spacing } from '@/theme/tokens';
+
+import { AirFooter } from './AirFooter';
+import { LoadFailure } from './LoadFailure';
+import { MapCanvas } from './MapCanvas';
+import type { MarkerGroup } from './MapDrawing';
+import { MapLegend } from './MapLegend';
+import { READING_SUMMARY_HEIGHT } from './ReadingSummary';
+import { StationRow } from './StationRow';
+
+const STEP_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+const SEOUL_CITY_HALL = { lat: 37.566, lon: 126.978 };
+
+/** The worst grade comes last, so that it is drawn on top. */
+function groupMarkers(markers: StationMarker[]): MarkerGroup[] {
+  return [null, ...GRADES].flatMap((grade) => {
+    const group = markers.filter((marker) => marker.grade === grade);
+    return group.length > 0 ? { grade, count: group.length, path: createDotPath(group) } : [];
+  });
+}
+
+/** The map, its legend and the selected station. `readings` is undefined during the first load. */
+export function StationMap({ readings }: { readings: AirReading[] | undefined }): ReactElement {
+  const stations = useAirStations();
+  const airArea = useAirArea();
+  const now = useNow();
+  const language = useLanguage();
+  const messages = useMessages(airMessages);
+  const common = useMessages(commonMessages);
+  const [viewport, setViewport] = useState<Size | null>(null);
+  const [selectedName, setSelectedName] = useState<string>();
+
+  const markers = useMemo(
+    () => createMarkers(readings ?? [], stations.data ?? []),
+    [readings, stations.data],
+  );
+  const markerGroups = useMemo(() => groupMarkers(markers), [markers]);
+  const hour = useMemo(() => getPrevailingHour(readings ?? []), [readings]);
+  const selectNearestMarker = useCallback(
+    (point: MapPoint) => setSelectedName(sortMarkersByDistance(markers, point)[0]?.reading.stationName),
+    [markers],
+  );
+  if (!stations.data && stations.error)
+    return <LoadFailure title={messages.mapUnavailable} resource={stations} />;
+
+  const selected = markers.find(({ reading }) => reading.stationName === selectedName);
+  const areaPoint = getMapPoint(airArea?.area ?? SEOUL_CITY_HALL);
+  const userPoint = airArea?.isCurrentLocation ? areaPoint : null;
+  const timeText = formatMeasuredAt(hour, now, language);
+  const gradeCounts = markerGroups
+    .map(({ grade, count }) => `${formatGrade(grade, language)} ${count}`)
+    .reverse();
+  const selectionText =
+    selected &&
+    joinLabelParts([
+      formatAirName(selected.reading.stationName, language),
+      formatGrade(selected.grade, language),
+    ]);
+
+  /** A screen reader's swipes step through the stations by their distance from the user's area. */
+  function stepSelection({ nativeEvent }: AccessibilityActionEvent): void {
+    const sortedMarkers = sortMarkersByDistance(markers, areaPoint);
+    const index =
+      sortedMarkers.findIndex((marker) => marker === selected) +
+      (nativeEvent.actionName === 'increment' ? 1 : -1);
+    setSelectedName((sortedMarkers[index] ?? selected)?.reading.stationName);
+  }
+
+  return (
+    <>
+      <StaleContent isStale={hour !== null && isReadingStale(hour, now)}>
+        <View
+          accessible
+          role="slider"
+          aria-label={joinLabelParts([messages.mapLabel, ...gradeCounts, timeText])}
+          aria-valuetext={selectionText}
+          accessibilityHint={messages.mapStepHint}
+          accessibilityActions={STEP_ACTIONS}
+          onAccessibilityAction={stepSelection}
+          onLayout={({ nativeEvent }) => setViewport(nativeEvent.layout)}
+          style={styles.map}
+        >
+          {viewport && viewport.height > 0 && (
+            <MapCanvas
+              viewport={viewport}
+              markerGroups={markerGroups}
+              userPoint={userPoint}
+              selectedPoint={selected ?? null}
+              onTap={selectNearestMarker}
+            />
+          )}
+        </View>
+        <MapLegend hasUserPosition={userPoint !== null} />
+      </StaleContent>
+      <ScrollView style={styles.panel} contentContainerStyle={styles.panelContent}>
+        <View aria-live="polite" style={styles.summary}>
+          {selected ? (
+            <StationRow reading={selected.reading} now={now} />
+          ) : (
+            <>
+              <Text align="center">{readings && stations.data ? timeText : common.loading}</Text>
+              <Text variant="secondary" color="secondaryText" align="center">
+                {messages.mapHint}
+              </Text>
+            </>
+          )}
+        </View>
+        <AirFooter style={styles.footer} />
+      </ScrollView>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { flex: 1 },
+  // Large text scrolls here instead of squeezing the map.
+  panel: { flexGrow: 0, maxHeight: '28%' },
+  panelContent: { paddingHorizontal: spacing.margin },
+  summary: { justifyContent: 'center', minHeight: READING_SUMMARY_HEIGHT },
+  footer: { marginTop: 0 },
+});
