@@ -6,7 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { Area } from '@/domain/area';
 import { findMatchingAlias, getMatchLength } from '@/domain/search/highlight';
-import { useAddArea } from '@/hooks/useAddArea';
+import { useAddArea } from '@/hooks/areaActions';
 import { formatParentNames, getAreaNames } from '@/i18n/areaNames';
 import { useLanguage, useMessages } from '@/i18n/language';
 import { areaMessages } from '@/i18n/messages/areas';

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { CURRENT_LOCATION } from '@/domain/area';
 import { getProvinces } from '@/domain/catalogue';
-import { showWeatherPage } from '@/hooks/useAddArea';
+import { showWeatherPage } from '@/hooks/areaActions';
 import { useMessages } from '@/i18n/language';
 import { areaMessages } from '@/i18n/messages/areas';
 import { spacing } from '@/theme/tokens';

@@ -7,6 +7,8 @@ export interface Interpretation {
   districts: IndexedDistrict[];
   divisionTermCount: number;
   hasPartialDivisionTerm: boolean;
+  /** A division term ends inside a word, as when 금정구 서동 is read as 금정 and 구서동. */
+  splitsWord: boolean;
   nameTerm: string | null;
   /** Another term follows `nameTerm` without a space, so it cannot be an unfinished name. */
   isNameComplete: boolean;
@@ -22,12 +24,12 @@ function getWordEnds(words: string[]): number[] {
 }
 
 /** Returns the districts under a name that starts with `term` and is not `term` itself. */
-function findDistrictsByPrefix(term: string, { districtsByKey }: SearchIndex): IndexedDistrict[] {
-  const pattern = compilePrefixPattern(term);
-  const districts: IndexedDistrict[] = [];
-  districtsByKey.forEach((coveredDistricts, key) => {
-    if (pattern.test(key) && key !== term) districts.push(...coveredDistricts);
-  });
+function findDistrictsByPrefix(term: string, index: SearchIndex): Set<IndexedDistrict> {
+  const linePattern = new RegExp(`${compilePrefixPattern(term).source}.*`, 'gm');
+  const districts = new Set<IndexedDistrict>();
+  for (const key of index.divisionKeyLines.match(linePattern) ?? []) {
+    if (key !== term) index.districtsByKey.get(key)?.forEach((district) => districts.add(district));
+  }
   return districts;
 }
 
@@ -39,21 +41,28 @@ export function listInterpretations(words: string[], index: SearchIndex): Interp
   const text = words.join('');
   const wordEnds = getWordEnds(words);
   const interpretations: Interpretation[] = [];
+  const prefixMatchesByTerm = new Map<string, Set<IndexedDistrict>>();
+
+  function getPrefixMatches(term: string): Set<IndexedDistrict> {
+    const matches = prefixMatchesByTerm.get(term) ?? findDistrictsByPrefix(term, index);
+    prefixMatchesByTerm.set(term, matches);
+    return matches;
+  }
 
   function addDivisionTerm(
     end: number,
     state: Interpretation,
-    matches: IndexedDistrict[],
+    matches: Set<IndexedDistrict>,
     isPartial: boolean,
   ) {
-    const matchSet = new Set(matches);
-    const districts = state.districts.filter((district) => matchSet.has(district));
+    const districts = matches.size > 0 ? state.districts.filter((district) => matches.has(district)) : [];
     if (districts.length === 0) return;
     readTerms(end, {
       ...state,
       districts,
       divisionTermCount: state.divisionTermCount + 1,
       hasPartialDivisionTerm: state.hasPartialDivisionTerm || isPartial,
+      splitsWord: state.splitsWord || !wordEnds.includes(end),
     });
   }
 
@@ -65,7 +74,7 @@ export function listInterpretations(words: string[], index: SearchIndex): Interp
       if (state.divisionTermCount < MAX_DIVISION_TERM_COUNT) {
         const exactMatches = index.districtsByKey.get(term);
         if (exactMatches) addDivisionTerm(end, state, exactMatches, false);
-        if (isWordEnd) addDivisionTerm(end, state, findDistrictsByPrefix(term, index), true);
+        if (isWordEnd) addDivisionTerm(end, state, getPrefixMatches(term), true);
       }
       if (state.nameTerm === null && (isWordEnd || NAME_SUFFIX_PATTERN.test(term))) {
         readTerms(end, { ...state, nameTerm: term, isNameComplete: !isWordEnd });
@@ -77,6 +86,7 @@ export function listInterpretations(words: string[], index: SearchIndex): Interp
     districts: index.districts,
     divisionTermCount: 0,
     hasPartialDivisionTerm: false,
+    splitsWord: false,
     nameTerm: null,
     isNameComplete: false,
   });

@@ -19,6 +19,8 @@ export const matchRanks = {
 } as const;
 
 export interface NameMatcher {
+  /** Text that every key with a rank contains. It can be empty. */
+  requiredText: string;
   /** Matches every key that has a rank, so that one test rejects nearly all keys. */
   candidatePattern: RegExp;
   getRank(key: string): number | null;
@@ -27,7 +29,8 @@ export interface NameMatcher {
 /** A stem and the numbering of an administrative name, which may be unfinished: 역삼1동, 성수1가제2동, 목1ㄷ. */
 const NUMBERED_NAME_PATTERN = /^([가-힣]+|[a-z]+)\d[\d가제도동ㄱㄷㅈgadon]*$/;
 const SUFFIXED_NAME_PATTERN = /^(?:(..+)본동|(.+)[동읍면]|(.+)(?:dong|eup|myeon))$/;
-const KEY_SUFFIX_SOURCE = '(?:본?동|[읍면로]|dong|eup|myeon)?(?:\\d(?:가|ga))?';
+const URBAN_SUFFIX_SOURCE = '(?:본?동|로|dong)?(?:\\d(?:가|ga))?';
+const RURAL_SUFFIX_SOURCE = '[읍면]|eup|myeon';
 
 /** Returns the pattern source of the stem of `term`. 제 is part of the stem in 홍제1동 but not in 목제1동. */
 function getStemSource(term: string): string {
@@ -36,15 +39,29 @@ function getStemSource(term: string): string {
   return term.replace(SUFFIXED_NAME_PATTERN, '$1$2$3');
 }
 
+/** A 면 can be promoted to an 읍, but neither is another name of a 동. A bare stem takes any suffix. */
+function getSuffixSource(term: string): string {
+  if (/.(?:[읍면]|eup|myeon)$/.test(term)) return RURAL_SUFFIX_SOURCE;
+  if (/\d|.(?:동|dong)$/.test(term)) return URBAN_SUFFIX_SOURCE;
+  return `${URBAN_SUFFIX_SOURCE}|${RURAL_SUFFIX_SOURCE}`;
+}
+
 /** Returns whether the street number of `key` (the 2 of 성수동2가) is among those of `term`. */
 function hasSameStreetNumber(term: string, key: string): boolean {
   const keyNumber = /\d/.exec(key)?.[0];
   return keyNumber !== undefined && (/\d+/.exec(term)?.[0].includes(keyNumber) ?? false);
 }
 
+/** Returns the start of `term` that is both in its stem and safe from further keystrokes. */
+function getRequiredText(term: string, stemSource: string): string {
+  const finishedText = term.replace(/(?:[ㄱ-ㅎ].*|.)$/, '');
+  return finishedText.slice(0, stemSource.replace('제?', '').length);
+}
+
 /** `term` holds only letters and digits. With `isComplete`, it does not match as a part of a name. */
 export function createNameMatcher(term: string, isComplete: boolean): NameMatcher {
-  const stemPattern = new RegExp(`^${getStemSource(term)}${KEY_SUFFIX_SOURCE}$`);
+  const stemSource = getStemSource(term);
+  const stemPattern = new RegExp(`^${stemSource}(?:${getSuffixSource(term)})$`);
   const prefixPattern = compilePrefixPattern(term);
   const canBeSubstring = /^[가-힣]{2}/.test(term);
 
@@ -61,6 +78,7 @@ export function createNameMatcher(term: string, isComplete: boolean): NameMatche
 
   const anchoredSource = `${prefixPattern.source}|${stemPattern.source}`;
   return {
+    requiredText: getRequiredText(term, stemSource),
     candidatePattern: new RegExp(canBeSubstring ? `${anchoredSource}|${term}` : anchoredSource),
     getRank,
   };

@@ -6,38 +6,29 @@ import { loadSearchIndex } from './searchIndex';
 
 type MatchListener = (areaIndex: number, rank: number, isAlias: boolean) => void;
 
-/** Each of these ranks a match below the others of its kind: an alias, and an unfinished province or district. */
-const SCORES_PER_RANK = 3;
-const NO_MATCH = 255;
+/** Within a rank, an alias, an unfinished division term and a split word each add 1. Lower is better. */
+const SCORES_PER_RANK = 4;
 
 function findMatches(interpretation: Interpretation, onMatch: MatchListener): void {
   const { districts, nameTerm, isNameComplete, hasPartialDivisionTerm } = interpretation;
   if (nameTerm === null) {
     const rank = hasPartialDivisionTerm ? matchRanks.partialDivision : matchRanks.exactDivision;
     for (const { koreanNames } of districts) {
-      for (const { areaIndex } of koreanNames) onMatch(areaIndex, rank, false);
+      for (const { areaIndex } of koreanNames.entries) onMatch(areaIndex, rank, false);
     }
     return;
   }
 
-  const { candidatePattern, getRank } = createNameMatcher(nameTerm, isNameComplete);
+  const { requiredText, candidatePattern, getRank } = createNameMatcher(nameTerm, isNameComplete);
   const script = isRomanised(nameTerm) ? 'romanisedNames' : 'koreanNames';
   for (const district of districts) {
-    for (const entry of district[script]) {
+    const { entries, keyLines } = district[script];
+    if (!keyLines.includes(requiredText)) continue;
+    for (const entry of entries) {
       const rank = candidatePattern.test(entry.key) ? getRank(entry.key) : null;
       if (rank !== null) onMatch(entry.areaIndex, rank, entry.isAlias);
     }
   }
-}
-
-/** A bucket sort, which keeps areas of equal score in code order. */
-function sortByScore(areas: Area[], scores: Uint8Array): Area[] {
-  const buckets: Area[][] = [];
-  areas.forEach((area, areaIndex) => {
-    const score = scores[areaIndex] ?? NO_MATCH;
-    if (score !== NO_MATCH) (buckets[score] ??= []).push(area);
-  });
-  return buckets.flat();
 }
 
 /** Returns every area that `query` names or starts to name, best match first. It corrects no typos. */
@@ -51,12 +42,17 @@ export function searchAreas(query: string): Area[] {
     reading ? listInterpretations(reading, index) : [],
   );
 
-  const scores = new Uint8Array(index.areas.length).fill(NO_MATCH);
+  // One number holds a match's score and area index, so that a native sort orders by score and then by code.
+  const { areas } = index;
+  const sortKeys: number[] = [];
   for (const interpretation of interpretations) {
+    const divisionPenalty = Number(interpretation.hasPartialDivisionTerm) + Number(interpretation.splitsWord);
     findMatches(interpretation, (areaIndex, rank, isAlias) => {
-      const score = rank * SCORES_PER_RANK + Number(isAlias) + Number(interpretation.hasPartialDivisionTerm);
-      scores[areaIndex] = Math.min(score, scores[areaIndex] ?? NO_MATCH);
+      const score = rank * SCORES_PER_RANK + Number(isAlias) + divisionPenalty;
+      sortKeys.push(score * areas.length + areaIndex);
     });
   }
-  return sortByScore(index.areas, scores);
+  const results = new Set<Area>();
+  new Uint32Array(sortKeys).sort().forEach((sortKey) => results.add(areas[sortKey % areas.length]!));
+  return [...results];
 }

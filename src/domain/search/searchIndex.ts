@@ -11,16 +11,24 @@ export interface NameEntry {
   isAlias: boolean;
 }
 
+interface NameList {
+  entries: NameEntry[];
+  /** The keys, one a line. One native search of it tells whether the entries are worth testing. */
+  keyLines: string;
+}
+
 export interface IndexedDistrict {
-  koreanNames: NameEntry[];
-  romanisedNames: NameEntry[];
+  koreanNames: NameList;
+  romanisedNames: NameList;
 }
 
 export interface SearchIndex {
   areas: Area[];
   districts: IndexedDistrict[];
   /** The districts that each name of a province, city or district covers. */
-  districtsByKey: Map<string, IndexedDistrict[]>;
+  districtsByKey: Map<string, Set<IndexedDistrict>>;
+  /** The keys of `districtsByKey`, one a line. */
+  divisionKeyLines: string;
 }
 
 /** A one-syllable stem, as in 중구, is not a name. */
@@ -39,6 +47,10 @@ function getDivisionKeys({ code, name, englishName }: Division): string[] {
   return [...names, ...(divisionAliases[code] ?? [])].filter(Boolean).map(toSearchKey);
 }
 
+function createNameList(entries: NameEntry[]): NameList {
+  return { entries, keyLines: entries.map(({ key }) => key).join('\n') };
+}
+
 function indexDistrict(districtCode: string, firstAreaIndex: number): IndexedDistrict {
   const areas = getDistrictAreas(districtCode);
   const createEntries = (getKey: (area: Area) => string): NameEntry[] =>
@@ -52,27 +64,28 @@ function indexDistrict(districtCode: string, firstAreaIndex: number): IndexedDis
       .map(({ areaIndex }) => ({ key: alias, areaIndex, isAlias: true }));
   });
   return {
-    koreanNames: [...legalNames, ...aliases],
-    romanisedNames: createEntries((area) => toSearchKey(getEnglishNames(area).neighbourhood)),
+    koreanNames: createNameList([...legalNames, ...aliases]),
+    romanisedNames: createNameList(createEntries((area) => toSearchKey(getEnglishNames(area).neighbourhood))),
   };
 }
 
 function buildSearchIndex(): SearchIndex {
-  const index: SearchIndex = { areas: [], districts: [], districtsByKey: new Map() };
+  const areas: Area[] = [];
+  const districts: IndexedDistrict[] = [];
+  const districtsByKey = new Map<string, Set<IndexedDistrict>>();
   for (const province of getProvinces()) {
     const provinceKeys = getDivisionKeys(province);
     for (const district of getDistricts(province.code)) {
-      const indexedDistrict = indexDistrict(district.code, index.areas.length);
-      index.areas.push(...getDistrictAreas(district.code));
-      index.districts.push(indexedDistrict);
-      for (const key of new Set([...provinceKeys, ...getDivisionKeys(district)])) {
-        const coveredDistricts = index.districtsByKey.get(key) ?? [];
-        coveredDistricts.push(indexedDistrict);
-        index.districtsByKey.set(key, coveredDistricts);
+      const indexedDistrict = indexDistrict(district.code, areas.length);
+      areas.push(...getDistrictAreas(district.code));
+      districts.push(indexedDistrict);
+      for (const key of [...provinceKeys, ...getDivisionKeys(district)]) {
+        const coveredDistricts = districtsByKey.get(key) ?? new Set();
+        districtsByKey.set(key, coveredDistricts.add(indexedDistrict));
       }
     }
   }
-  return index;
+  return { areas, districts, districtsByKey, divisionKeyLines: [...districtsByKey.keys()].join('\n') };
 }
 
 /** Builds the index on first use. Area Search calls it while its screen slides in, before any keystroke. */

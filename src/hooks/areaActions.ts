@@ -4,9 +4,9 @@ import { Keyboard } from 'react-native';
 import type { AreaKey } from '@/domain/area';
 import { useMessages } from '@/i18n/language';
 import { areaMessages } from '@/i18n/messages/areas';
-import { MAX_SAVED_AREA_COUNT, saveArea } from '@/stores/savedAreas';
+import { deleteSavedArea, MAX_SAVED_AREA_COUNT, saveArea, type SavedArea } from '@/stores/savedAreas';
 import { selectPage } from '@/stores/selectedPage';
-import { showToast } from '@/stores/toast';
+import { hideToast, showToast } from '@/stores/toast';
 
 /** Returns to the Weather tab, at the page of `areaKey`. */
 export function showWeatherPage(areaKey: AreaKey): void {
@@ -19,6 +19,8 @@ export function showWeatherPage(areaKey: AreaKey): void {
 export function useAddArea(): (areaCode: string) => void {
   const messages = useMessages(areaMessages);
   return (areaCode) => {
+    // An earlier refusal or Undo no longer applies.
+    hideToast();
     switch (saveArea(areaCode)) {
       case 'saved':
         return showWeatherPage(areaCode);
@@ -30,5 +32,14 @@ export function useAddArea(): (areaCode: string) => void {
           action: { label: messages.manage, onPress: () => router.push('/areas') },
         });
     }
+  };
+}
+
+/** Returns a function that deletes a saved area and offers Undo in a toast that shows its `name`. */
+export function useDeleteArea(): (savedArea: SavedArea, name: string) => void {
+  const messages = useMessages(areaMessages);
+  return (savedArea, name) => {
+    const undoDeletion = deleteSavedArea(savedArea);
+    showToast({ message: messages.deleted(name), action: { label: messages.undo, onPress: undoDeletion } });
   };
 }
