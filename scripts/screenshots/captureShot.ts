@@ -67,7 +67,7 @@ export async function captureShot(
     await launch({});
     if (!shot.isLoading) await waitForRequests();
     await shot.prepare?.({ page, language, waitForRequests, relaunch: launch });
-    if (!shot.isLoading) await waitForRequests();
+    await (shot.isLoading ? page.waitForTimeout(IDLE_DURATION_MS) : waitForRequests());
     return await page.screenshot();
   } finally {
     await page.context().close();

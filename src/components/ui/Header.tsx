@@ -33,7 +33,12 @@ export function Header(props: HeaderProps): ReactElement {
   return (
     <View style={styles.header}>
       <View style={styles.side}>{left}</View>
-      <View accessible role="heading" style={styles.titles}>
+      <View
+        accessible
+        role="heading"
+        aria-label={overline ? `${overline} ${title}` : title}
+        style={styles.titles}
+      >
         {overline ? (
           <Text
             variant="caption"

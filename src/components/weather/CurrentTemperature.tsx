@@ -30,13 +30,19 @@ export function CurrentTemperature({ tempC, condition, isNight }: CurrentTempera
   const lineHeight = typeScale.temperature.lineHeight * scale;
   return (
     <View style={[styles.row, { height: lineHeight }]}>
-      <ConditionIcon condition={condition} isNight={isNight} size={ICON_SIZE * scale} />
       {tempC === undefined ? (
-        <Placeholder width={1.4 * fontSize} height={0.75 * fontSize} />
+        <Placeholder width={2.3 * fontSize} height={0.75 * fontSize} />
       ) : (
-        <Text testID="current-temperature" variant="temperature" style={{ fontFamily, fontSize, lineHeight }}>
-          {formatTemperature(tempC)}
-        </Text>
+        <>
+          <ConditionIcon condition={condition} isNight={isNight} size={ICON_SIZE * scale} />
+          <Text
+            testID="current-temperature"
+            variant="temperature"
+            style={{ fontFamily, fontSize, lineHeight }}
+          >
+            {formatTemperature(tempC)}
+          </Text>
+        </>
       )}
     </View>
   );

@@ -7,6 +7,8 @@ import type { DailyExtremes } from '@/domain/weather';
 import { useTheme } from '@/theme/theme';
 import { spacing } from '@/theme/tokens';
 
+const MIN_TRACK_WIDTH = 16;
+
 interface RangeBarProps {
   extremes: DailyExtremes;
   /** The scale that all days share, from `createTemperatureScale`. */
@@ -23,7 +25,7 @@ export function RangeBar({
   const { colors, fontScale } = useTheme();
   const labelStyle = { width: labelWidth * fontScale };
   return (
-    <View style={[styles.row, { minWidth: 2 * labelStyle.width + 2 * spacing.sm + spacing.lg }]}>
+    <View style={[styles.row, { minWidth: 2 * labelStyle.width + 2 * spacing.sm + MIN_TRACK_WIDTH }]}>
       <Text color="secondaryText" align="right" style={labelStyle}>
         {formatTemperature(minC)}
       </Text>

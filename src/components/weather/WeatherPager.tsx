@@ -42,13 +42,14 @@ export function WeatherPager({ pageKeys, selectedIndex }: WeatherPagerProps): Re
     selectPage(areaKey);
   }
 
+  function showPage(index: number): void {
+    selectPage(pageKeys[index] ?? null);
+    listRef.current?.scrollToIndex({ index, animated: false });
+  }
+
   return (
     <>
-      <PageIndicator
-        pageKeys={pageKeys}
-        selectedIndex={selectedIndex}
-        onSelect={(index) => listRef.current?.scrollToIndex({ index, animated: false })}
-      />
+      <PageIndicator pageKeys={pageKeys} selectedIndex={selectedIndex} onSelect={showPage} />
       <FlatList
         ref={listRef}
         testID="weather-pager"
