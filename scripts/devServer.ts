@@ -3,6 +3,8 @@ import { once } from 'node:events';
 import { type AddressInfo, createServer } from 'node:net';
 import { setTimeout as delay } from 'node:timers/promises';
 
+import { EXPO_CLI_PATH, OFFLINE_ENVIRONMENT } from './expoCli';
+
 export interface DevServer {
   url: string;
   stop(): Promise<void>;
@@ -38,17 +40,10 @@ export async function startDevServer(extraArguments: string[] = []): Promise<Dev
   const url = `http://localhost:${port}`;
   const child = spawn(
     process.execPath,
-    [require.resolve('expo/bin/cli'), 'start', 'dev', '--port', String(port), ...extraArguments],
+    [EXPO_CLI_PATH, 'start', 'dev', '--port', String(port), ...extraArguments],
     {
       stdio: ['ignore', 'ignore', 'inherit'],
-      env: {
-        ...process.env,
-        NODE_ENV: 'development',
-        CI: '1',
-        EXPO_OFFLINE: '1',
-        EXPO_NO_TELEMETRY: '1',
-        EXPO_UNSTABLE_HEADLESS: '1',
-      },
+      env: { ...OFFLINE_ENVIRONMENT, NODE_ENV: 'development' },
     },
   );
   const exit = once(child, 'exit');
