@@ -5,7 +5,6 @@ import {
   GRADE_SCALES,
   isParticulate,
   type Particulate,
-  PARTICULATES,
   type Pollutant,
   roundConcentration,
 } from '@/domain/air/grades';
@@ -41,16 +40,9 @@ export function formatMeasuredAt(measuredAt: string | null, now: Instant, langua
   return measuredAt === null ? '' : airMessages[language].measuredAt(formatTime(measuredAt, now, language));
 }
 
-/** `PM10 moderate, PM2.5 unhealthy`, without a particulate that has no grade. */
-export function formatDustGrades(
-  getDustGrade: (pollutant: Particulate) => Grade | null,
-  language: Language,
-): string {
-  const { shortNames, grades, separator } = airMessages[language];
-  return PARTICULATES.flatMap((pollutant) => {
-    const grade = getDustGrade(pollutant);
-    return grade === null ? [] : `${shortNames[pollutant]} ${grades[grade].toLowerCase()}`;
-  }).join(separator);
+/** `PM2.5 unhealthy`, `초미세 나쁨`. */
+export function formatDustGrade(pollutant: Particulate, grade: Grade | null, language: Language): string {
+  return `${airMessages[language].shortNames[pollutant]} ${formatGrade(grade, language).toLowerCase()}`;
 }
 
 /** Joins the parts that are not empty into the label of a screen reader. */

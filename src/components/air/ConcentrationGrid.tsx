@@ -11,14 +11,17 @@ import { spacing } from '@/theme/tokens';
 
 import { getGradeColor } from './gradeColors';
 
+/** Proportional to the widest text of each column, so that all six fit a 320 pt screen. */
+const COLUMN_WEIGHTS = { pm10: 42, pm25: 47, o3Ppm: 50, no2Ppm: 50, coPpm: 33, so2Ppm: 42 };
+
 /** The six values under their names, each in its grade's colour. Enlarged text takes two lines of three. */
 export function ConcentrationGrid({ concentrations }: { concentrations: Concentrations }): ReactElement {
   const { shortNames } = useMessages(airMessages);
-  const width = useTheme().fontScale > 1 ? '33.3%' : '16.6%';
+  const isLargeText = useTheme().fontScale > 1;
   return (
     <View style={styles.grid}>
       {POLLUTANTS.map((pollutant) => (
-        <View key={pollutant} style={{ width }}>
+        <View key={pollutant} style={isLargeText ? styles.third : { flex: COLUMN_WEIGHTS[pollutant] }}>
           <Text variant="caption" color="secondaryText">
             {shortNames[pollutant]}
           </Text>
@@ -33,4 +36,5 @@ export function ConcentrationGrid({ concentrations }: { concentrations: Concentr
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.xs },
+  third: { width: '33%' },
 });

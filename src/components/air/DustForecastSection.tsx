@@ -13,51 +13,61 @@ import {
   getLatestIssueTime,
   getNextIssueDueTime,
 } from '@/domain/air/dustForecast';
-import { getWorstGrade, type Particulate, PARTICULATES } from '@/domain/air/grades';
+import { PARTICULATES } from '@/domain/air/grades';
 import type { Area } from '@/domain/area';
 import { isForecastStale } from '@/domain/staleness';
 import { addDays, getKstDate } from '@/domain/time';
 import { useDustForecast } from '@/hooks/useDustForecast';
 import { useNow } from '@/hooks/useNow';
-import { formatDustGrades, joinLabelParts } from '@/i18n/airFormats';
+import { formatDustGrade, joinLabelParts } from '@/i18n/airFormats';
 import { formatAirName } from '@/i18n/airNames';
 import { formatRelativeDay, formatTime } from '@/i18n/dates';
 import { useLanguage, useMessages } from '@/i18n/language';
 import { airMessages } from '@/i18n/messages/air';
+import { useTheme } from '@/theme/theme';
 import { spacing } from '@/theme/tokens';
 
 import { GradeDot } from './GradeDot';
 import { PlaceholderRows } from './PlaceholderRows';
 
-const ROW_HEIGHT = 32;
+// At the default text size.
+const LINE_HEIGHT = 24;
+const MIN_COLUMN_WIDTH = 120;
+
 const DAY_OFFSETS = [0, 1];
 
-interface ForecastRowProps {
+interface ForecastDayProps {
   forecasts: DustForecast[];
   region: string;
   date: string;
   now: Date;
 }
 
-function ForecastRow({ forecasts, region, date, now }: ForecastRowProps): ReactElement {
+function ForecastDay({ forecasts, region, date, now }: ForecastDayProps): ReactElement {
   const language = useLanguage();
-  const { noForecast } = useMessages(airMessages);
-  const getDustGrade = (pollutant: Particulate) => findForecastGrade(forecasts, region, date, pollutant);
-  const grade = getWorstGrade(PARTICULATES.map(getDustGrade));
+  const minWidth = MIN_COLUMN_WIDTH * useTheme().fontScale;
   const dayText = formatRelativeDay(date, now, language);
-  const gradeText = grade === null ? noForecast : formatDustGrades(getDustGrade, language);
+  const lines = PARTICULATES.map((pollutant) => {
+    const grade = findForecastGrade(forecasts, region, date, pollutant);
+    return { pollutant, grade, text: formatDustGrade(pollutant, grade, language) };
+  });
   return (
-    <View accessible aria-label={joinLabelParts([dayText, gradeText])} style={styles.row}>
-      <Text>{dayText}</Text>
-      <Text
-        variant="secondary"
-        color={grade === null ? 'secondaryText' : 'text'}
-        align="right"
-        style={styles.grades}
-      >
-        {gradeText}
+    <View
+      accessible
+      aria-label={joinLabelParts([dayText, ...lines.map(({ text }) => text)])}
+      style={[styles.day, { minWidth }]}
+    >
+      <Text variant="secondary" color="secondaryText" style={styles.dayName}>
+        {dayText}
       </Text>
-      <GradeDot grade={grade} />
+      {lines.map(({ pollutant, grade, text }) => (
+        <View key={pollutant} style={styles.line}>
+          <GradeDot grade={grade} />
+          <Text variant="secondary" style={styles.grade}>
+            {text}
+          </Text>
+        </View>
+      ))}
     </View>
   );
 }
@@ -78,7 +88,7 @@ export function DustForecastSection({ area }: { area: Area }): ReactElement {
         {error ? (
           <SectionFailure message={messages.forecastUnavailable} onRetry={refetch} />
         ) : (
-          <PlaceholderRows rowCount={DAY_OFFSETS.length} rowHeight={ROW_HEIGHT} />
+          <PlaceholderRows rowCount={1 + PARTICULATES.length} rowHeight={LINE_HEIGHT} />
         )}
       </View>
     );
@@ -90,27 +100,26 @@ export function DustForecastSection({ area }: { area: Area }): ReactElement {
         note={messages.issuedAt(formatTime(getLatestIssueTime(forecasts), now, language))}
       />
       <StaleContent isStale={isForecastStale(getNextIssueDueTime(forecasts), now)}>
-        {DAY_OFFSETS.map((offset) => (
-          <ForecastRow
-            key={offset}
-            forecasts={forecasts}
-            region={region}
-            date={addDays(getKstDate(now), offset)}
-            now={now}
-          />
-        ))}
+        <View style={styles.days}>
+          {DAY_OFFSETS.map((offset) => (
+            <ForecastDay
+              key={offset}
+              forecasts={forecasts}
+              region={region}
+              date={addDays(getKstDate(now), offset)}
+              now={now}
+            />
+          ))}
+        </View>
       </StaleContent>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    minHeight: ROW_HEIGHT,
-    paddingVertical: 2,
-  },
-  grades: { flex: 1 },
+  days: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg, rowGap: spacing.sm },
+  day: { flex: 1 },
+  dayName: { minHeight: LINE_HEIGHT },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: LINE_HEIGHT },
+  grade: { flex: 1 },
 });

@@ -4,12 +4,12 @@ import { Placeholder } from '@/components/ui/Placeholder';
 import { StaleContent } from '@/components/ui/StaleContent';
 import { SummaryLine } from '@/components/ui/SummaryLine';
 import { Text } from '@/components/ui/Text';
-import { getGrade, getWorstGrade, type Particulate, PARTICULATES } from '@/domain/air/grades';
+import { getGrade, getWorstGrade, PARTICULATES } from '@/domain/air/grades';
 import { isReadingStale } from '@/domain/air/readings';
 import type { Area } from '@/domain/area';
 import { useNearestReading } from '@/hooks/useNearestReading';
 import { useNow } from '@/hooks/useNow';
-import { formatDistance, formatDustGrades, formatMeasuredAt, joinLabelParts } from '@/i18n/airFormats';
+import { formatDistance, formatDustGrade, formatMeasuredAt, joinLabelParts } from '@/i18n/airFormats';
 import { formatAirName } from '@/i18n/airNames';
 import { formatTime } from '@/i18n/dates';
 import { useLanguage, useMessages } from '@/i18n/language';
@@ -39,8 +39,13 @@ export function DustLine({ area }: { area: Area }): ReactElement | null {
   if (!nearest) return status === 'loading' ? <DustLinePlaceholder /> : null;
 
   const { reading, distanceKm } = nearest;
-  const getDustGrade = (pollutant: Particulate) => getGrade(pollutant, reading[pollutant]);
-  const text = formatDustGrades(getDustGrade, language);
+  const measured = PARTICULATES.map((pollutant) => ({
+    pollutant,
+    grade: getGrade(pollutant, reading[pollutant]),
+  })).filter(({ grade }) => grade !== null);
+  const text = measured
+    .map(({ pollutant, grade }) => formatDustGrade(pollutant, grade, language))
+    .join(messages.separator);
   const isStale = isReadingStale(reading.measuredAt, now);
   const note = joinLabelParts([
     distanceKm > DISTANT_STATION_KM ? formatDistance(distanceKm) : null,
@@ -56,7 +61,7 @@ export function DustLine({ area }: { area: Area }): ReactElement | null {
   return (
     <StaleContent isStale={isStale}>
       <SummaryLine
-        icon={<GradeDot grade={getWorstGrade(PARTICULATES.map(getDustGrade))} />}
+        icon={<GradeDot grade={getWorstGrade(measured.map(({ grade }) => grade))} />}
         label={label}
         onPress={() => openStation(reading.stationName)}
       >

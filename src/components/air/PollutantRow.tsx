@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { getGrade, type Pollutant } from '@/domain/air/grades';
@@ -17,7 +17,9 @@ export const POLLUTANT_ROW_HEIGHT = 56;
 
 /** At the default text size. */
 const UNIT_COLUMN_WIDTH = 40;
-const STATUS_COLUMN_WIDTHS = { ko: 64, en: 106 };
+const STATUS_COLUMN_WIDTHS = { ko: 64, en: 110 };
+/** A narrower window has room only for the short names. */
+const MIN_FULL_NAME_WIDTH = 375;
 
 /** One pollutant's value on its grade scale, or the reason why it is missing. */
 export function PollutantRow({
@@ -30,6 +32,8 @@ export function PollutantRow({
   const language = useLanguage();
   const messages = useMessages(airMessages);
   const { fontScale } = useTheme();
+  const isLargeText = fontScale > 1;
+  const isNarrow = useWindowDimensions().width < MIN_FULL_NAME_WIDTH;
   const value = reading[pollutant];
   const grade = getGrade(pollutant, value);
   const missingReason = reading.missingReasons?.[pollutant];
@@ -43,8 +47,8 @@ export function PollutantRow({
 
   return (
     <View accessible aria-label={label} style={styles.row}>
-      <View style={styles.line}>
-        <Text>{messages.fullNames[pollutant]}</Text>
+      <View style={!isLargeText && styles.line}>
+        <Text>{(isNarrow && !isLargeText ? messages.shortNames : messages.fullNames)[pollutant]}</Text>
         <View style={styles.figures}>
           <Text variant="title">{valueText}</Text>
           <Text variant="caption" color="secondaryText" style={{ minWidth: UNIT_COLUMN_WIDTH * fontScale }}>
@@ -54,7 +58,7 @@ export function PollutantRow({
             variant="secondary"
             color={getGradeColor(grade)}
             align="right"
-            style={[styles.status, { minWidth: STATUS_COLUMN_WIDTHS[language] }]}
+            style={[isLargeText && styles.wideStatus, { minWidth: STATUS_COLUMN_WIDTHS[language] }]}
           >
             {status}
           </Text>
@@ -67,14 +71,7 @@ export function PollutantRow({
 
 const styles = StyleSheet.create({
   row: { justifyContent: 'center', gap: 2, minHeight: POLLUTANT_ROW_HEIGHT, paddingVertical: spacing.sm },
-  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.xs },
-  figures: {
-    flexDirection: 'row',
-    flexGrow: 1,
-    flexShrink: 1,
-    alignItems: 'baseline',
-    justifyContent: 'flex-end',
-    gap: spacing.xs,
-  },
-  status: { flexShrink: 1 },
+  line: { flexDirection: 'row', alignItems: 'baseline', justifyContent: 'space-between' },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.xs },
+  wideStatus: { flexGrow: 1 },
 });

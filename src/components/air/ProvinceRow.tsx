@@ -18,7 +18,7 @@ import { openProvince } from './navigation';
 export const PROVINCE_ROW_HEIGHT = 48;
 
 /** The widest grade word with its dot, and the narrowest window that fits three columns, at the default text size. */
-const GRADE_COLUMN_WIDTHS = { ko: 84, en: 90 };
+const GRADE_COLUMN_WIDTHS = { ko: 84, en: 96 };
 const MIN_SINGLE_LINE_WIDTHS = { ko: 320, en: 375 };
 
 /** Returns the gas that sets the grade when the two displayed particulates do not explain it. */
@@ -50,7 +50,7 @@ export function ProvinceRow({ average }: { average: ProvinceAverage }): ReactEle
         <Text variant="row" style={styles.name}>
           {name}
         </Text>
-        <Text variant="secondary" color="secondaryText">
+        <Text variant="secondary" color="secondaryText" style={styles.values}>
           {PARTICULATES.map((pollutant) => formatConcentration(pollutant, average[pollutant])).join(' · ')}
         </Text>
       </View>
@@ -82,4 +82,5 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
   },
   name: { flexShrink: 1 },
+  values: { flexShrink: 0 },
 });

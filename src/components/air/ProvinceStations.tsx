@@ -100,5 +100,5 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
   },
   // Cancels the options' own padding, so that their text aligns with the margins.
-  orders: { marginHorizontal: -spacing.md, flexShrink: 1 },
+  orders: { marginHorizontal: 2 - spacing.md, flexShrink: 1 },
 });

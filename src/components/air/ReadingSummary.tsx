@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Icon } from '@/components/ui/Icon';
 import { StaleContent } from '@/components/ui/StaleContent';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -9,6 +10,7 @@ import { type AirMeasurement, isReadingStale } from '@/domain/air/readings';
 import { describeConcentrations, formatGrade, formatMeasuredAt, joinLabelParts } from '@/i18n/airFormats';
 import { formatTime } from '@/i18n/dates';
 import { useLanguage } from '@/i18n/language';
+import { useTheme } from '@/theme/theme';
 import { spacing } from '@/theme/tokens';
 
 import { ConcentrationGrid } from './ConcentrationGrid';
@@ -27,6 +29,7 @@ interface ReadingSummaryProps {
 /** A row with the hour, the overall grade and the six values of a station or a province. */
 export function ReadingSummary({ title, measurement, now, onPress }: ReadingSummaryProps): ReactElement {
   const language = useLanguage();
+  const isLargeText = useTheme().fontScale > 1;
   const { grade, measuredAt } = measurement;
   const label = joinLabelParts([
     title,
@@ -36,9 +39,9 @@ export function ReadingSummary({ title, measurement, now, onPress }: ReadingSumm
   ]);
   const content = (
     <StaleContent isStale={isReadingStale(measuredAt, now)}>
-      <View style={styles.heading}>
+      <View style={[styles.heading, isLargeText && styles.stackedHeading]}>
         <View style={styles.titles}>
-          <Text variant="row" style={styles.title}>
+          <Text variant={language === 'ko' ? 'row' : 'title'} style={styles.title}>
             {title}
           </Text>
           {measuredAt && (
@@ -47,7 +50,10 @@ export function ReadingSummary({ title, measurement, now, onPress }: ReadingSumm
             </Text>
           )}
         </View>
-        <GradeLabel grade={grade} />
+        <View style={styles.grade}>
+          <GradeLabel grade={grade} />
+          {onPress && <Icon name="chevron-right" size={20} color="secondaryText" />}
+        </View>
       </View>
       <ConcentrationGrid concentrations={measurement} />
     </StaleContent>
@@ -67,11 +73,13 @@ const styles = StyleSheet.create({
   row: { gap: spacing.xs, paddingVertical: spacing.md },
   heading: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    columnGap: spacing.md,
+    columnGap: spacing.sm,
+    minHeight: 31,
   },
+  stackedHeading: { flexWrap: 'wrap' },
+  grade: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   titles: {
     flexDirection: 'row',
     flexWrap: 'wrap',

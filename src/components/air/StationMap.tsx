@@ -22,6 +22,7 @@ import { formatAirName } from '@/i18n/airNames';
 import { useLanguage, useMessages } from '@/i18n/language';
 import { airMessages } from '@/i18n/messages/air';
 import { commonMessages } from '@/i18n/messages/common';
+import { useTheme } from '@/theme/theme';
 import { spacing } from '@/theme/tokens';
 
 import { AirFooter } from './AirFooter';
@@ -32,6 +33,8 @@ import { MapLegend } from './MapLegend';
 import { READING_SUMMARY_HEIGHT } from './ReadingSummary';
 import { StationRow } from './StationRow';
 
+/** The summary and a footer of three lines. It is fixed, so that a selection does not resize the map. */
+const PANEL_HEIGHT = READING_SUMMARY_HEIGHT + 60;
 const STEP_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 const SEOUL_CITY_HALL = { lat: 37.566, lon: 126.978 };
 
@@ -51,6 +54,7 @@ export function StationMap({ readings }: { readings: AirReading[] | undefined })
   const language = useLanguage();
   const messages = useMessages(airMessages);
   const common = useMessages(commonMessages);
+  const { fontScale } = useTheme();
   const [viewport, setViewport] = useState<Size | null>(null);
   const [selectedName, setSelectedName] = useState<string>();
 
@@ -116,7 +120,10 @@ export function StationMap({ readings }: { readings: AirReading[] | undefined })
         </View>
         <MapLegend hasUserPosition={userPoint !== null} />
       </StaleContent>
-      <ScrollView style={styles.panel} contentContainerStyle={styles.panelContent}>
+      <ScrollView
+        style={[styles.panel, { height: PANEL_HEIGHT * fontScale }]}
+        contentContainerStyle={styles.panelContent}
+      >
         <View aria-live="polite" style={styles.summary}>
           {selected ? (
             <StationRow reading={selected.reading} now={now} />
@@ -139,7 +146,7 @@ const styles = StyleSheet.create({
   map: { flex: 1 },
   // Large text scrolls here instead of squeezing the map.
   panel: { flexGrow: 0, maxHeight: '28%' },
-  panelContent: { paddingHorizontal: spacing.margin },
-  summary: { justifyContent: 'center', minHeight: READING_SUMMARY_HEIGHT },
+  panelContent: { flexGrow: 1, paddingHorizontal: spacing.margin },
+  summary: { flexGrow: 1, justifyContent: 'center', minHeight: READING_SUMMARY_HEIGHT },
   footer: { marginTop: 0 },
 });
