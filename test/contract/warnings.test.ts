@@ -7,7 +7,8 @@ import type { WarningStatus } from '@/domain/warnings/warningStatus';
 import { resolveRegion, resolveZone } from '@/domain/warnings/zones';
 import { formatZoneGroups } from '@/i18n/warningNames';
 
-import { readReferenceText } from '../utils/referenceFiles';
+import { warningReplayHandlers } from '../../dev/mockServer/warnings';
+import { getReferencePath, readReferenceText } from '../utils/referenceFiles';
 import { createWarningBody, createWarningStatus } from '../utils/warningBodies';
 import { getOracleZones, isWithinOracleZone, type OracleZone, oracleZones } from '../utils/warningZoneOracle';
 
@@ -44,6 +45,22 @@ test('the recorded empty status has no warning', () => {
     warnings: [],
     preliminaryWarnings: [],
   });
+});
+
+test.each([
+  ['2026-09-01T22:59', 'error-03-no-data.json'],
+  ['2026-09-02T08:00', 'pwn-status-20260901-heat.json'],
+  ['2026-10-02T00:45', 'pwn-status-20260926-none.json'],
+])('the replay at %s serves %s', async (kstTime, fileName) => {
+  process.env.REPLAY_DIRECTORY = getReferencePath('samples');
+  const now = new Date(`${kstTime}+09:00`);
+  const { body } = await warningReplayHandlers.getPwnStatus!({
+    params: { dataType: 'JSON' },
+    now,
+    scenario: 'replay',
+  });
+
+  expect(JSON.parse(String(body))).toEqual(JSON.parse(readReferenceText(`samples/kma/${fileName}`)));
 });
 
 describe('every recorded bulletin', () => {

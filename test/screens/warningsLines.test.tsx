@@ -87,6 +87,14 @@ test('a failed first check shows a line', async () => {
   expect(screen.getByRole('button', { name: 'Could not check for warnings' })).toBeVisible();
 });
 
+test('a failed check leaves the temperature without a banner', async () => {
+  mockServer.setOverride(OPERATION, closeConnection);
+  await openWeather();
+
+  expect(screen.getByTestId('current-temperature')).toHaveTextContent(/\d°/);
+  expect(screen.queryByRole('alert')).toBeNull();
+});
+
 test('a line remains during the next request after a failed first check', async () => {
   mockServer.setOverride(OPERATION, closeConnection);
   await openWeather();

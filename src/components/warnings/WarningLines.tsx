@@ -16,6 +16,7 @@ import { formatAreaWarning } from '@/i18n/warningNames';
 import { getLevelColor, WarningIcon } from './WarningIcon';
 
 const ICON_SIZE = 20;
+const NO_BREAK_SPACE = '\u00a0';
 
 /** One line for each warning of `area`. It is empty only before the first result and when a current check found none. */
 export function WarningLines({ area, areaKey }: { area: Area; areaKey: AreaKey }): ReactElement | null {
@@ -59,7 +60,12 @@ export function WarningLines({ area, areaKey }: { area: Area; areaKey: AreaKey }
             onPress={openDetail}
           >
             <Text color={getLevelColor(warning.level)}>{name}</Text>
-            {timeNote && <Text variant="caption" color="secondaryText">{` · ${timeNote}`}</Text>}
+            {timeNote && (
+              <Text
+                variant="caption"
+                color="secondaryText"
+              >{` · ${timeNote.replaceAll(' ', NO_BREAK_SPACE)}`}</Text>
+            )}
           </SummaryLine>
         );
       })}

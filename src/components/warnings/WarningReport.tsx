@@ -73,10 +73,12 @@ export function WarningReport({ area }: { area: Area }): ReactElement {
       <FailureBanner cause={failureCause} consequence={messages.showingSaved} />
       <ScrollView {...scrollProps}>
         {!isCurrent && (
-          <SectionFailure
-            message={isFetching ? messages.checking : messages.mayHaveChanged(checkTime)}
-            onRetry={refetch}
-          />
+          <View style={styles.notice}>
+            <SectionFailure
+              message={isFetching ? messages.checking : messages.mayHaveChanged(checkTime)}
+              onRetry={refetch}
+            />
+          </View>
         )}
         <StaleContent isStale={isStale}>
           {isCurrent && warnings.length === 0 && (
@@ -104,6 +106,7 @@ export function WarningReport({ area }: { area: Area }): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  notice: { paddingTop: spacing.sm },
   section: { paddingTop: spacing.lg, paddingBottom: spacing.margin, borderBottomWidth: 1 },
   footer: { marginTop: 'auto', paddingTop: spacing.margin },
 });

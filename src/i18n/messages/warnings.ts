@@ -15,7 +15,7 @@ export const warningMessages = defineMessages({
     mayHaveChanged: (time: string) => `May have changed since ${time}.`,
     unknownArea: 'This area is not available',
     levelMeanings: { advisory: 'Take care', warning: 'Serious risk', emergency: 'Risk to life' },
-    partialCoverage: (zones: string) => `Only in part of the district: ${zones}`,
+    partialCoverage: (zones: string) => `Applies only to: ${zones}`,
     zones: (zones: string) => `Zones: ${zones}`,
     preliminaryTitle: 'Preliminary warnings',
     preliminaryNote: 'Not yet in force',
