@@ -18,7 +18,6 @@ async function loseConnection(context: ShotContext, duration: string): Promise<v
   const { page, relaunch, waitForRequests } = context;
   await page.clock.install();
   await relaunch({});
-  await page.getByText(/^\d+ \/ 12$/).waitFor();
   await waitForRequests();
   await seekFrame(context);
   await page.route('**/mock-api/**', (route) => route.abort());

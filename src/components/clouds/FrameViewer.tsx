@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
@@ -12,6 +12,7 @@ import { cloudMessages } from '@/i18n/messages/clouds';
 
 import { AreaMarker } from './AreaMarker';
 import { FrameImage, type FrameImageCallbacks } from './FrameImage';
+import { useFittedScale } from './useFittedScale';
 
 interface FrameViewerProps extends FrameImageCallbacks {
   frames: LoadedFrame[];
@@ -32,10 +33,9 @@ export function FrameViewer({
   const messages = useMessages(cloudMessages);
   const area = useMarkerArea();
   const zoomScale = useSharedValue(1);
-  const [viewport, setViewport] = useState({ width: 0, height: 0 });
 
   const { product, imageSize } = currentFrame;
-  const pointsPerPixel = Math.min(viewport.width / imageSize.width, viewport.height / imageSize.height);
+  const { pointsPerPixel, onLayout } = useFittedScale(imageSize);
   const pixel = area && findFramePixel(area, product, imageSize);
   const markerLabel = area && pixel ? `, ${messages.markedArea(formatAreaName(area, language))}` : '';
 
@@ -44,7 +44,7 @@ export function FrameViewer({
       accessible
       role="img"
       aria-label={messages.imageNames[product] + markerLabel}
-      onLayout={({ nativeEvent }) => setViewport(nativeEvent.layout)}
+      onLayout={onLayout}
       style={styles.viewport}
     >
       <ZoomView

@@ -23,7 +23,7 @@ export function LoopCaption({ product, note }: LoopCaptionProps): ReactElement {
   const hasRoom = useWindowDimensions().height / useTheme().fontScale >= MIN_HINT_WINDOW_HEIGHT;
   const text = note ?? (hasRoom ? messages.readingHints[product] : null);
   return (
-    <View style={styles.caption}>
+    <View style={[styles.caption, hasRoom && styles.spacious]}>
       {text !== null && (
         <Text variant="caption" color={note ? 'text' : 'secondaryText'} align="center" maxScale={1.5}>
           {text}
@@ -36,4 +36,5 @@ export function LoopCaption({ product, note }: LoopCaptionProps): ReactElement {
 
 const styles = StyleSheet.create({
   caption: { gap: 2, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+  spacious: { paddingTop: spacing.md, paddingBottom: spacing.lg },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
@@ -31,6 +31,8 @@ interface PlayerControlsProps {
 
 /** Larger text would push the age out of its row, whose height must not change during playback. */
 const MAX_LABEL_SCALE = 1.3;
+/** On a narrower window, measured at the system text size, the frame number is omitted and the progress replaces the age. */
+const MIN_COUNTER_WINDOW_WIDTH = 340;
 /** The blank margin of an icon inside its button. */
 const ICON_INSET = 14;
 
@@ -41,7 +43,7 @@ export function PlayerControls(props: PlayerControlsProps): ReactElement {
   const language = useLanguage();
   const messages = useMessages(cloudMessages);
   const { loading } = useMessages(commonMessages);
-  const { fontScale } = useTheme();
+  const hasRoom = useWindowDimensions().width / useTheme().fontScale >= MIN_COUNTER_WINDOW_WIDTH;
   const now = useNow();
 
   const currentIndex = frames.indexOf(currentFrame);
@@ -50,11 +52,8 @@ export function PlayerControls(props: PlayerControlsProps): ReactElement {
   const spokenTime = `${formatTime(currentFrame.validAt, now, language)}, ${age}`;
   const isStill = frames.length === 1;
 
-  function getCounterText(): string {
-    if (loadedCount < frames.length) return messages.progress(loadedCount, frames.length);
-    if (isLoading) return loading;
-    return isStill ? '' : `${currentIndex + 1} / ${frames.length}`;
-  }
+  const loadingText = loadedCount < frames.length ? messages.progress(loadedCount, frames.length) : loading;
+  const hasCounter = hasRoom && !onExitFullScreen && (isLoading || !isStill);
 
   return (
     <View style={controlStyles.controls}>
@@ -70,11 +69,11 @@ export function PlayerControls(props: PlayerControlsProps): ReactElement {
             numberOfLines={1}
             style={[styles.digits, styles.age]}
           >
-            {age}
+            {isLoading && !hasCounter ? loadingText : age}
           </Text>
-          {!onExitFullScreen && (fontScale === 1 || isLoading) && (
+          {hasCounter && (
             <Text variant="caption" color="secondaryText" maxScale={1} style={styles.digits}>
-              {getCounterText()}
+              {isLoading ? loadingText : `${currentIndex + 1} / ${frames.length}`}
             </Text>
           )}
         </View>

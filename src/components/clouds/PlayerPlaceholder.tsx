@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Placeholder } from '@/components/ui/Placeholder';
@@ -9,16 +9,16 @@ import { commonMessages } from '@/i18n/messages/common';
 import { spacing } from '@/theme/tokens';
 
 import { controlStyles } from './controlStyles';
+import { useFittedScale } from './useFittedScale';
 
 /** The player's layout before its first frame. */
 export function PlayerPlaceholder({ product }: { product: CloudProduct }): ReactElement {
   const messages = useMessages(commonMessages);
-  const [viewport, setViewport] = useState({ width: 0, height: 0 });
   const { width, height } = getFrameProjection(product);
-  const pointsPerPixel = Math.min(viewport.width / width, viewport.height / height);
+  const { pointsPerPixel, onLayout } = useFittedScale({ width, height });
   return (
     <View accessible aria-busy role="progressbar" aria-label={messages.loading} style={styles.player}>
-      <View onLayout={({ nativeEvent }) => setViewport(nativeEvent.layout)} style={styles.viewport}>
+      <View onLayout={onLayout} style={styles.viewport}>
         <Placeholder width={width * pointsPerPixel} height={height * pointsPerPixel} style={styles.image} />
       </View>
       <View style={controlStyles.controls}>
