@@ -59,7 +59,7 @@ export const areasShots: Shot[] = [
     name: 'manage-swipe',
     path: '/areas',
     areaCodes: THREE_AREAS,
-    prepare: ({ page }) => holdSwipe(page, 100),
+    prepare: ({ page }) => holdSwipe(page, 140),
   },
   {
     name: 'manage-undo',
@@ -68,6 +68,7 @@ export const areasShots: Shot[] = [
     async prepare({ page }) {
       await holdSwipe(page, 180);
       await page.mouse.up();
+      await page.getByText('2 / 20').waitFor();
     },
   },
 ];

@@ -15,6 +15,11 @@ export function showWeatherPage(areaKey: AreaKey): void {
   router.dismissTo('/');
 }
 
+function openManageAreas(): void {
+  Keyboard.dismiss();
+  router.push('/areas');
+}
+
 /** Returns a function that saves an area and shows its weather, or says why it cannot be saved. */
 export function useAddArea(): (areaCode: string) => void {
   const messages = useMessages(areaMessages);
@@ -29,7 +34,7 @@ export function useAddArea(): (areaCode: string) => void {
       case 'full':
         return showToast({
           message: messages.limitReached(MAX_SAVED_AREA_COUNT),
-          action: { label: messages.manage, onPress: () => router.push('/areas') },
+          action: { label: messages.manage, onPress: openManageAreas },
         });
     }
   };

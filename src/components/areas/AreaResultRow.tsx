@@ -17,11 +17,11 @@ import { joinSpokenParts } from './spokenText';
 
 interface AreaResultRowProps {
   area: Area;
-  /** The part of the name that matches it is underlined. */
+  /** Its match is underlined. A browsed row has no query, and leaves the parent names to the header. */
   query?: string;
 }
 
-/** An area with all three levels of its name. Pressing it saves the area. */
+/** An area in the search results or in the list of its district. Pressing it saves the area. */
 export const AreaResultRow = memo(function AreaResultRow({
   area,
   query = '',
@@ -52,9 +52,11 @@ export const AreaResultRow = memo(function AreaResultRow({
             </Text>
           )}
         </View>
-        <Text variant="secondary" color="secondaryText">
-          {formatParentNames(area, language)}
-        </Text>
+        {query !== '' && (
+          <Text variant="secondary" color="secondaryText">
+            {formatParentNames(area, language)}
+          </Text>
+        )}
       </View>
       {isSaved && <Icon name="check" color="secondaryText" />}
     </Touchable>

@@ -19,16 +19,13 @@ function sortByName<Item>(items: Item[], getName: (item: Item) => string): Item[
 /** One level of browsing: the districts of a province, or the neighbourhoods of a district. */
 export function DivisionBrowser({ province, district }: BrowseLevel): ReactElement {
   const language = useLanguage();
-  const provinceName = getDivisionName(province, language);
   const getName = (division: Division): string => getDivisionName(division, language);
+  // The city of 창원시 마산합포구 joins the province in the overline, so that the title fits.
+  const path = [getName(province), ...(district?.name ? getName(district).split(' ') : [])];
 
   return (
     <Screen>
-      {district?.name ? (
-        <Header overline={provinceName} title={getName(district)} />
-      ) : (
-        <Header title={provinceName} />
-      )}
+      <Header overline={path.slice(0, -1).join(' › ')} title={path.at(-1) ?? ''} />
       {district ? (
         <PickerList
           data={sortByName(

@@ -11,8 +11,6 @@ import { spacing } from '@/theme/tokens';
 
 import { PickerList } from './PickerList';
 
-const INITIAL_ROW_COUNT = 16;
-
 export function getDivisionName(division: Division, language: Language): string {
   return language === 'ko' ? division.name : division.englishName;
 }
@@ -47,7 +45,6 @@ export function DivisionList({
     <PickerList
       data={divisions}
       renderItem={({ item }) => <DivisionRow division={item} />}
-      initialNumToRender={INITIAL_ROW_COUNT}
       ListHeaderComponent={header}
     />
   );

@@ -32,10 +32,8 @@ export function ManagedRow(props: PropsWithChildren<ManagedRowProps>): ReactElem
   const { areaKey, name, detail, tempC = null, actions = [], children } = props;
   const { colors } = useTheme();
   const messages = useMessages(areaMessages);
-  const badgeNote = useSettings(({ badgeSource, badgeEnabled }) => {
-    if (badgeSource !== areaKey) return null;
-    return badgeEnabled ? messages.onBadge : messages.badgeOff;
-  });
+  const isOnBadge = useSettings(({ badgeSource, badgeEnabled }) => badgeEnabled && badgeSource === areaKey);
+  const badgeNote = isOnBadge && messages.onBadge;
   const temperature = tempC === null ? null : formatTemperature(tempC);
 
   return (

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable, { type SortableGridRenderItem } from 'react-native-sortables';
 
+import { Credit } from '@/components/ui/Credit';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Text } from '@/components/ui/Text';
 import { playPressHaptic, playSelectionHaptic } from '@/components/ui/haptics';
@@ -10,6 +11,7 @@ import { useScrollProps } from '@/components/ui/useScrollProps';
 import { useMessages } from '@/i18n/language';
 import { areaMessages } from '@/i18n/messages/areas';
 import { MAX_SAVED_AREA_COUNT, moveSavedArea, type SavedArea } from '@/stores/savedAreas';
+import { useSettings } from '@/stores/settings';
 import { spacing } from '@/theme/tokens';
 
 import { CurrentLocationRow } from './CurrentLocationRow';
@@ -22,6 +24,7 @@ const renderRow: SortableGridRenderItem<SavedArea> = ({ item, index }) => (
 /** The rows span the whole width, so that a swipe reaches the edge of the screen. */
 export function SavedAreaList({ savedAreas }: { savedAreas: SavedArea[] }): ReactElement {
   const messages = useMessages(areaMessages);
+  const badgeEnabled = useSettings((state) => state.badgeEnabled);
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const { contentContainerStyle, indicatorStyle } = useScrollProps();
 
@@ -50,13 +53,17 @@ export function SavedAreaList({ savedAreas }: { savedAreas: SavedArea[] }): Reac
         onDragEnd={({ fromIndex, toIndex }) => moveSavedArea(fromIndex, toIndex)}
       />
       <Text variant="caption" color="secondaryText" style={styles.text}>
-        {messages.manageHint}
+        {badgeEnabled ? messages.manageHint : `${messages.manageHint}\n${messages.badgeOff}`}
       </Text>
+      <View style={styles.credit}>
+        <Credit agency="kma" />
+      </View>
     </Animated.ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: 0 },
+  credit: { marginTop: 'auto', paddingTop: spacing.lg, marginHorizontal: spacing.margin },
   text: { marginTop: spacing.lg, marginHorizontal: spacing.margin },
 });

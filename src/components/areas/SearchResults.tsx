@@ -11,6 +11,7 @@ import { areaMessages } from '@/i18n/messages/areas';
 import { AreaResultRow } from './AreaResultRow';
 import { PickerList } from './PickerList';
 
+const INITIAL_RESULT_COUNT = 10;
 const ANNOUNCEMENT_DEBOUNCE_MS = 1000;
 /** Smaller than other status icons, so that the message fits above the keyboard. */
 const NO_MATCH_ICON_SIZE = 40;
@@ -44,6 +45,7 @@ export function SearchResults({ query, onBrowse }: { query: string; onBrowse: ()
     // The key returns the list to its top, and limits a keystroke's render to the first rows.
     <PickerList
       key={query}
+      initialNumToRender={INITIAL_RESULT_COUNT}
       data={areas}
       renderItem={({ item }) => <AreaResultRow area={item} query={query} />}
       ListHeaderComponent={status === 'similar' ? <SectionTitle title={messages.similarNames} /> : null}

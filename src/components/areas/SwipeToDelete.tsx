@@ -24,7 +24,7 @@ function DeletePanel(): ReactElement {
   );
 }
 
-/** Calls `onDelete` once a swipe to the left has moved `children` off the screen. */
+/** Calls `onDelete` when a swipe to the left is released beyond `DELETE_DISTANCE`. */
 export function SwipeToDelete({
   onDelete,
   children,
@@ -35,8 +35,10 @@ export function SwipeToDelete({
       dragOffsetFromLeftEdge={UNREACHABLE_OFFSET}
       overshootRight={false}
       renderRightActions={() => <DeletePanel />}
-      onSwipeableWillOpen={playPressHaptic}
-      onSwipeableOpen={onDelete}
+      onSwipeableWillOpen={() => {
+        playPressHaptic();
+        onDelete();
+      }}
     >
       {children}
     </ReanimatedSwipeable>

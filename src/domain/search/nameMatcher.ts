@@ -3,9 +3,9 @@ import { compilePrefixPattern } from './hangul';
 /** The kinds of match, best first. */
 export const matchRanks = {
   exactName: 0,
-  /** 성수2가1동 for 성수동2가. */
+  /** 서교 for 서교동, or 성수2가1동 for 성수동2가. */
   sameStemAndNumber: 1,
-  /** 서교 for 서교동, or 역삼1동 for 역삼동. */
+  /** 역삼1동 for 역삼동, or 성수동 for 성수동2가. */
   sameStem: 2,
   /** The query names only a province or a district. */
   exactDivision: 3,
@@ -46,10 +46,11 @@ function getSuffixSource(term: string): string {
   return `${URBAN_SUFFIX_SOURCE}|${RURAL_SUFFIX_SOURCE}`;
 }
 
-/** Returns whether the street number of `key` (the 2 of 성수동2가) is among those of `term`. */
+/** Returns whether the street number of `key` (the 2 of 성수동2가) is among those of `term`, or neither has one. */
 function hasSameStreetNumber(term: string, key: string): boolean {
   const keyNumber = /\d/.exec(key)?.[0];
-  return keyNumber !== undefined && (/\d+/.exec(term)?.[0].includes(keyNumber) ?? false);
+  const termNumbers = /\d+/.exec(term)?.[0] ?? '';
+  return keyNumber === undefined ? termNumbers === '' : termNumbers.includes(keyNumber);
 }
 
 /** Returns the start of `term` that is both in its stem and safe from further keystrokes. */

@@ -179,6 +179,10 @@ describe('ranking', () => {
     expect(names.slice(0, 3)).toEqual(['은평구 신사동', '강남구 신사동', '관악구 신림동']);
   });
 
+  test('a stem finds the plain name before the numbered ones', () => {
+    expect(searchAreas('jungang')[0]?.neighbourhood).toBe('중앙동');
+  });
+
   test('a district comes before neighbourhoods that only start like it', () => {
     expect(searchAreas('수원')[0]?.district).toMatch(/^수원시/);
   });
