@@ -2,8 +2,8 @@ import { getOverallGrade } from '@/domain/air/grades';
 import type { AirReading } from '@/domain/air/readings';
 import type { AirStation } from '@/domain/air/stations';
 
-import { createAirKoreaResponse } from '../../dev/mockServer/airkorea/response';
 import type { OverrideHandler } from './mockServer';
+import { createAirKoreaResponse } from '../../dev/mockServer/airkorea/response';
 
 export const READINGS_OPERATION = 'getCtprvnRltmMesureDnsty';
 export const STATIONS_OPERATION = 'getMsrstnList';
@@ -29,7 +29,7 @@ export function createReadingRow(fields: WireRow = {}): WireRow {
   };
 }
 
-/** A station 1.1 km north of the fake device. */
+/** A station about 1 km north of the fake device. */
 export function createStationRow(fields: WireRow = {}): WireRow {
   return {
     stationName: '마포구',

@@ -6,12 +6,12 @@ import { airHistorySchema } from '@/domain/air/history';
 import { airReadingsSchema } from '@/domain/air/readings';
 import { airStationsSchema } from '@/domain/air/stations';
 
-import { createAirKoreaBody, createReadingRow, createStationRow } from '../../../test/utils/airKorea';
-import { assertValidOrProviderError } from '../../../test/utils/bodyMutations';
 import { parseDustForecast } from './dustForecast';
 import { parseAirHistory } from './history';
 import { parseAirReadings } from './readings';
 import { parseAirStations } from './stations';
+import { createAirKoreaBody, createReadingRow, createStationRow } from '../../../test/utils/airKorea';
+import { assertValidOrProviderError } from '../../../test/utils/bodyMutations';
 
 type Fields = Record<string, string | null>;
 

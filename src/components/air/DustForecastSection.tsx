@@ -24,15 +24,13 @@ import { formatAirName } from '@/i18n/airNames';
 import { formatRelativeDay, formatTime } from '@/i18n/dates';
 import { useLanguage, useMessages } from '@/i18n/language';
 import { airMessages } from '@/i18n/messages/air';
-import { useTheme } from '@/theme/theme';
 import { spacing } from '@/theme/tokens';
 
 import { GradeDot } from './GradeDot';
 import { PlaceholderRows } from './PlaceholderRows';
 
-// At the default text size.
+/** At the default text size. */
 const LINE_HEIGHT = 24;
-const MIN_COLUMN_WIDTH = 120;
 
 const DAY_OFFSETS = [0, 1];
 
@@ -45,7 +43,6 @@ interface ForecastDayProps {
 
 function ForecastDay({ forecasts, region, date, now }: ForecastDayProps): ReactElement {
   const language = useLanguage();
-  const minWidth = MIN_COLUMN_WIDTH * useTheme().fontScale;
   const dayText = formatRelativeDay(date, now, language);
   const lines = PARTICULATES.map((pollutant) => {
     const grade = findForecastGrade(forecasts, region, date, pollutant);
@@ -55,7 +52,7 @@ function ForecastDay({ forecasts, region, date, now }: ForecastDayProps): ReactE
     <View
       accessible
       aria-label={joinLabelParts([dayText, ...lines.map(({ text }) => text)])}
-      style={[styles.day, { minWidth }]}
+      style={styles.day}
     >
       <Text variant="secondary" color="secondaryText" style={styles.dayName}>
         {dayText}
@@ -118,8 +115,9 @@ export function DustForecastSection({ area }: { area: Area }): ReactElement {
 
 const styles = StyleSheet.create({
   days: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg, rowGap: spacing.sm },
-  day: { flex: 1 },
+  // Two columns while both fit, and one under the other when they do not.
+  day: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
   dayName: { minHeight: LINE_HEIGHT },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: LINE_HEIGHT },
-  grade: { flex: 1 },
+  grade: { flexShrink: 1 },
 });

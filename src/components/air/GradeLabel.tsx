@@ -27,6 +27,12 @@ export function GradeLabel({ grade }: { grade: Grade | null }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  label: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', gap: spacing.sm },
+  label: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: spacing.sm,
+  },
   word: { flexShrink: 1 },
 });

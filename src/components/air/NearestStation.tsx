@@ -6,7 +6,7 @@ import { SectionTitle } from '@/components/ui/SectionTitle';
 import { StaleContent } from '@/components/ui/StaleContent';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { PARTICULATES } from '@/domain/air/grades';
+import { findCausingGas, PARTICULATES } from '@/domain/air/grades';
 import { type AirReading, isReadingStale } from '@/domain/air/readings';
 import type { AirArea } from '@/hooks/useAirArea';
 import { useAirStations } from '@/hooks/useAirStations';
@@ -41,13 +41,14 @@ interface StationCardProps {
 
 function StationCard({ reading, distanceText, timeText }: StationCardProps): ReactElement {
   const language = useLanguage();
-  const { shortNames } = useMessages(airMessages);
+  const { dueTo, names, shortNames } = useMessages(airMessages);
+  const gas = findCausingGas(reading);
   const name = formatAirName(reading.stationName, language);
   const gradeText = formatGrade(reading.grade, language);
   const values = describeConcentrations(reading, PARTICULATES, language);
   return (
     <Touchable
-      label={joinLabelParts([name, distanceText, gradeText, values, timeText])}
+      label={joinLabelParts([name, distanceText, gradeText, gas && dueTo(names[gas]), values, timeText])}
       onPress={() => openStation(reading.stationName)}
       style={styles.card}
     >
@@ -58,10 +59,17 @@ function StationCard({ reading, distanceText, timeText }: StationCardProps): Rea
             {distanceText}
           </Text>
         </View>
-        {/* The English words are up to three times as wide as the Korean ones. */}
-        <Text variant={language === 'ko' ? 'figure' : 'row'} color={getGradeColor(reading.grade)}>
-          {gradeText}
-        </Text>
+        <View>
+          {/* The English words are up to three times as wide as the Korean ones. */}
+          <Text variant={language === 'ko' ? 'figure' : 'row'} color={getGradeColor(reading.grade)}>
+            {gradeText}
+          </Text>
+          {gas && (
+            <Text variant="caption" color="secondaryText" align="right">
+              {dueTo(shortNames[gas])}
+            </Text>
+          )}
+        </View>
       </View>
       <View style={styles.particulates}>
         {PARTICULATES.map((pollutant) => (

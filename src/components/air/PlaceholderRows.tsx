@@ -19,8 +19,8 @@ export function PlaceholderRows({ rowCount, rowHeight }: PlaceholderRowsProps): 
     <View accessible role="progressbar" aria-label={useMessages(commonMessages).loading}>
       {Array.from({ length: rowCount }, (_, index) => (
         <View key={index} style={[styles.row, { height }]}>
-          <Placeholder width="32%" height={20} />
-          <Placeholder width="22%" height={14} />
+          <Placeholder width="32%" height={Math.min(20, height / 2)} />
+          <Placeholder width="22%" height={12} />
         </View>
       ))}
     </View>

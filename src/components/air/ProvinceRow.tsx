@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { findWorstPollutant, getGrade, PARTICULATES, type Pollutant } from '@/domain/air/grades';
+import { findCausingGas, PARTICULATES } from '@/domain/air/grades';
 import type { ProvinceAverage } from '@/domain/air/provinces';
 import { describeConcentrations, formatConcentration, formatGrade, joinLabelParts } from '@/i18n/airFormats';
 import { formatAirName } from '@/i18n/airNames';
@@ -20,15 +20,6 @@ export const PROVINCE_ROW_HEIGHT = 48;
 /** The widest grade word with its dot, and the narrowest window that fits three columns, at the default text size. */
 const GRADE_COLUMN_WIDTHS = { ko: 84, en: 96 };
 const MIN_SINGLE_LINE_WIDTHS = { ko: 320, en: 375 };
-
-/** Returns the gas that sets the grade when the two displayed particulates do not explain it. */
-function findCausingGas(average: ProvinceAverage): Pollutant | null {
-  const pollutant = findWorstPollutant(average)?.pollutant;
-  const isExplained = PARTICULATES.some(
-    (particulate) => getGrade(particulate, average[particulate]) === average.grade,
-  );
-  return !pollutant || isExplained ? null : pollutant;
-}
 
 export function ProvinceRow({ average }: { average: ProvinceAverage }): ReactElement {
   const language = useLanguage();

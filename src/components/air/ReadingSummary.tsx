@@ -50,7 +50,7 @@ export function ReadingSummary({ title, measurement, now, onPress }: ReadingSumm
             </Text>
           )}
         </View>
-        <View style={styles.grade}>
+        <View style={[styles.grade, !isLargeText && styles.gradeColumn]}>
           <GradeLabel grade={grade} />
           {onPress && <Icon name="chevron-right" size={20} color="secondaryText" />}
         </View>
@@ -80,6 +80,7 @@ const styles = StyleSheet.create({
   },
   stackedHeading: { flexWrap: 'wrap' },
   grade: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+  gradeColumn: { maxWidth: '44%' },
   titles: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -2,6 +2,7 @@ import * as fc from 'fast-check';
 
 import {
   createConcentrations,
+  findCausingGas,
   findWorstPollutant,
   getGrade,
   getOverallGrade,
@@ -49,6 +50,13 @@ test('there is no overall grade without a value', () => {
 
 test('of two pollutants with one grade, the worst is the one nearer to the next grade', () => {
   expect(findWorstPollutant({ ...NO_VALUES, pm10: 35, o3Ppm: 0.08 })?.pollutant).toBe('o3Ppm');
+});
+
+test('a gas is named as the cause only when no particulate has its grade', () => {
+  expect([20, 40].map((pm10) => findCausingGas({ ...NO_VALUES, pm10, o3Ppm: 0.08 }))).toEqual([
+    'o3Ppm',
+    null,
+  ]);
 });
 
 const values = fc.integer({ min: 1, max: 400_000 }).map((thousandths) => thousandths / 1000);

@@ -90,3 +90,10 @@ export function findWorstPollutant(
   }
   return worst;
 }
+
+/** Returns the gas that sets the overall grade, or null when PM10 or PM2.5 has that grade too. */
+export function findCausingGas(concentrations: Concentrations): Pollutant | null {
+  const grade = getOverallGrade(concentrations);
+  if (PARTICULATES.some((pollutant) => getGrade(pollutant, concentrations[pollutant]) === grade)) return null;
+  return findWorstPollutant(concentrations)?.pollutant ?? null;
+}

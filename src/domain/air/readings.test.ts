@@ -1,5 +1,5 @@
-import { createReading } from '../../../test/utils/airKorea';
 import { getPrevailingHour, getReadingsExpiry, selectCurrentReadings } from './readings';
+import { createReading } from '../../../test/utils/airKorea';
 
 const toInstant = (hour: number) => new Date(`2027-01-13T${hour}:00+09:00`).toISOString();
 const createReadings = (...hours: number[]) =>

@@ -1,5 +1,5 @@
-import { createReading } from '../../../test/utils/airKorea';
 import { sortReadings, type StationOrder } from './stationOrder';
+import { createReading } from '../../../test/utils/airKorea';
 
 const READINGS = [
   createReading({ stationName: '라', pm10: 200, measuredAt: '2026-09-01T05:00:00.000Z' }),

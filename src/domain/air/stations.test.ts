@@ -1,6 +1,6 @@
-import { createReading, createStation } from '../../../test/utils/airKorea';
 import type { AirReading } from './readings';
 import { findNearestReading } from './stations';
+import { createReading, createStation } from '../../../test/utils/airKorea';
 
 const ORIGIN = { lat: 37.5, lon: 127 };
 const STATIONS = [
