@@ -1,3 +1,4 @@
+import { settingsMessages } from '@/i18n/messages/settings';
 import { shareMessages } from '@/i18n/messages/share';
 
 import type { Shot } from './shot';
@@ -8,7 +9,8 @@ const BUNGMUNNO_1_GA = '4311110200';
 const areaCodes = [SEOGYO_DONG, U_DONG, AEWOL_EUP, BUNGMUNNO_1_GA];
 const sharePath = `/share?areaKey=${SEOGYO_DONG}`;
 
-const scrollToEnd: Shot['prepare'] = ({ page }) => page.getByText('1.0.0').scrollIntoViewIfNeeded();
+const scrollToEnd: Shot['prepare'] = ({ page, language }) =>
+  page.getByText(settingsMessages[language].version).scrollIntoViewIfNeeded();
 
 export const settingsShots: Shot[] = [
   { name: 'index', path: '/settings', areaCodes },

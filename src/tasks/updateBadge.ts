@@ -24,6 +24,12 @@ export function getBadgeResource(): Resource<ObservationWithHistory> | null {
   return area && createObservationResource(area);
 }
 
+async function loadBadgeInputs({ loadStorage, services }: Runtime): Promise<void> {
+  await loadStorage();
+  useBadgePermission.setState({ permission: await services.badge.getPermissionStatus() });
+  await useBadgeState.load();
+}
+
 /** Shows the stored reading if it belongs to the current source and is still valid, and otherwise clears the badge. */
 async function applyReading(badge: BadgeService): Promise<void> {
   const { reading, isLauncherSupported } = useBadgeState.getState();
@@ -31,9 +37,13 @@ async function applyReading(badge: BadgeService): Promise<void> {
     reading && reading.sourceId === getBadgeResource()?.id
       ? getBadgeCount(reading, useSettings.getState().negativeBadge, Date.now())
       : null;
-  if (count === null) return badge.clearBadge();
-  const isShown = await badge.setBadge(count);
-  if (isShown !== isLauncherSupported) useBadgeState.setState({ isLauncherSupported: isShown });
+  if (count === null) {
+    await badge.clearBadge();
+  } else {
+    const isShown = await badge.setBadge(count);
+    if (isShown !== isLauncherSupported) useBadgeState.setState({ isLauncherSupported: isShown });
+  }
+  await useBadgeState.flush();
 }
 
 /** Resolves after the cache write, because the system may end the process as soon as the task has finished. */
@@ -56,13 +66,8 @@ async function fetchInBackground<Data>(runtime: Runtime, resource: Resource<Data
  */
 export async function updateBadge(runtime: Runtime, trigger: 'foreground' | 'background'): Promise<void> {
   const { badge } = runtime.services;
-  await runtime.loadStorage();
-  await enqueueStep(async () => {
-    useBadgePermission.setState({ permission: await badge.getPermissionStatus() });
-    await useBadgeState.flush();
-    await useBadgeState.load();
-    await applyReading(badge);
-  });
+  // The reading is applied even when the storage is unreadable, so that an old number does not stay.
+  await enqueueStep(() => loadBadgeInputs(runtime).finally(() => applyReading(badge)));
 
   const resource = getBadgeResource();
   // The foreground tries an unsupported launcher again, because the user may have replaced it.
@@ -78,7 +83,6 @@ export async function updateBadge(runtime: Runtime, trigger: 'foreground' | 'bac
       reading: { sourceId: resource.id, lastBadgeTemp: tempC, observedAt, updatedAt },
     });
     await applyReading(badge);
-    await useBadgeState.flush();
   });
 }
 

@@ -114,6 +114,16 @@ test("a failed request for a new source does not leave the previous source's num
   expect(getShownBadge(services)).toBeNull();
 });
 
+test('a run that cannot read the storage still clears an expired badge', async () => {
+  await runHeadlessTask();
+  setClock('2027-01-13T17:00');
+  jest.mocked(AsyncStorage.getItem).mockRejectedValueOnce(new Error('Storage is unreadable'));
+
+  await expect(runHeadlessTask()).rejects.toThrow('Storage is unreadable');
+
+  expect(getShownBadge(services)).toBeNull();
+});
+
 test('a server error is not retried', async () => {
   mockServer.setOverride(OBSERVATION_OPERATION, () => createTextResponse(503, 'Unavailable'));
 

@@ -1,8 +1,11 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { LocationHint } from '@/components/areas/LocationHint';
 import { ChoicePage } from '@/components/settings/ChoicePage';
 import { Note } from '@/components/settings/Note';
+import { TextButton } from '@/components/ui/TextButton';
 import { CURRENT_LOCATION } from '@/domain/area';
 import { getAreaByCode } from '@/domain/catalogue';
 import { useArea } from '@/hooks/useArea';
@@ -10,6 +13,7 @@ import { formatAreaName, formatParentNames, getAreaNames } from '@/i18n/areaName
 import { useLanguage, useMessages } from '@/i18n/language';
 import { commonMessages } from '@/i18n/messages/common';
 import { settingsMessages } from '@/i18n/messages/settings';
+import { weatherMessages } from '@/i18n/messages/weather';
 import { useSavedAreas } from '@/stores/savedAreas';
 
 export { ErrorBoundary } from '@/components/ui/ErrorBoundary';
@@ -17,6 +21,7 @@ export { ErrorBoundary } from '@/components/ui/ErrorBoundary';
 export default function BadgeSourceScreen(): ReactElement {
   const language = useLanguage();
   const messages = useMessages(settingsMessages);
+  const addAreaLabel = useMessages(weatherMessages).addArea;
   const currentArea = useArea(CURRENT_LOCATION);
   const savedAreas = useSavedAreas((state) => state.savedAreas);
 
@@ -40,7 +45,16 @@ export default function BadgeSourceScreen(): ReactElement {
       choices={[currentChoice, ...savedChoices]}
     >
       <Note>{messages.badgeSourceNote}</Note>
-      <LocationHint />
+      <View style={styles.actions}>
+        <LocationHint />
+        {savedChoices.length === 0 && (
+          <TextButton label={addAreaLabel} onPress={() => router.navigate('/search')} />
+        )}
+      </View>
     </ChoicePage>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { alignItems: 'flex-start' },
+});

@@ -55,13 +55,10 @@ export function ShareForm({ area }: { area: Area }): ReactElement {
         style={[
           textStyle,
           styles.input,
-          {
-            color: colors.text,
-            borderColor: colors.text,
-            height: VISIBLE_LINE_COUNT * textStyle.lineHeight!,
-          },
+          { color: colors.text, height: VISIBLE_LINE_COUNT * textStyle.lineHeight! },
         ]}
       />
+      <View style={[styles.rule, { backgroundColor: colors.text }]} />
       {notice !== null && (
         <Text
           role="alert"
@@ -98,11 +95,11 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     marginTop: spacing.sm,
     padding: 0,
-    borderBottomWidth: 1,
     textAlignVertical: 'top',
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  rule: { height: 1, marginTop: spacing.sm },
   notice: { marginTop: spacing.sm },
   footer: {
     flexDirection: 'row',

@@ -114,7 +114,7 @@ export const settingsMessages = defineMessages({
     boundaryCredit:
       'TENQUBE의 react-korea-bubble-map(MIT)에서 가져왔어요. 원자료는 GIS Developer(gisdeveloper.co.kr)와 southkorea/southkorea-maps예요.',
     calendar: '달, 해, 음력',
-    calendarCredit: 'SunCalc와 Astronomy Engine으로 만든 표를 써서 휴대폰에서 계산해요.',
+    calendarCredit: 'Astronomy Engine으로 만든 표와 SunCalc로 휴대폰에서 계산해요.',
     licences: '오픈소스 라이선스',
     licenceGroups: { fonts: '글꼴', icons: '아이콘', libraries: '라이브러리' },
     version: '버전',
