@@ -1,6 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { getAreaByCode } from '@/domain/catalogue';
+import { selectPage } from '@/stores/selectedPage';
 import { useSettings } from '@/stores/settings';
 
 import { ignoreGestureWarnings } from '../utils/ignoreGestureWarnings';
@@ -168,5 +169,28 @@ describe('the badge source', () => {
     await pressControl('Undo');
 
     expect(screen.getByRole('radio', { name: 'Show on the badge, U-dong' })).toBeChecked();
+  });
+});
+
+describe('the Weather pager', () => {
+  test('it follows the new order', async () => {
+    await openManageAreas();
+    await runRowAction('U-dong', 'moveUp');
+
+    await renderApp();
+    await waitForRequests();
+
+    expect(screen.getByRole('heading', { name: /U-dong/ })).toBeVisible();
+  });
+
+  test('it shows a remaining area when its page is deleted', async () => {
+    await openManageAreas({ areaCodes: [SEOGYO_DONG, U_DONG] });
+    act(() => selectPage(U_DONG));
+
+    await runRowAction('U-dong', 'delete');
+    await pressControl('Back');
+    await waitForRequests();
+
+    expect(screen.getByRole('heading', { name: /Seogyo-dong/ })).toBeVisible();
   });
 });
