@@ -3,6 +3,7 @@ import { useCallback, useEffect, useState } from 'react';
 import { type CloudFrame, frameListSchema } from '@/domain/cloudFrames';
 import type { CloudProduct } from '@/domain/settings';
 
+import { useIsOnline } from './appState';
 import { createFrameListResource } from './frameList';
 import { attachCachedImages, downloadMissingImages, isFrameLoaded } from './frameLoading';
 import { useResource } from './resource';
@@ -79,17 +80,18 @@ export function useFrameLoop(product: CloudProduct, isEnabled: boolean): FrameLo
     createFrameListResource(product, frameCache),
     isEnabled,
   );
+  const isOnline = useIsOnline();
   const [lastProgress, setProgress] = useState<ImageProgress | null>(null);
   const progress = lastProgress?.product === product ? lastProgress : null;
 
-  // Every list request, including a retry, starts a new pass. The images of a list that is being replaced can wait.
+  // Each list request and each reconnection starts a new pass. The images of a list that is being replaced can wait.
   useEffect(() => {
     if (!isEnabled) return;
     const controller = new AbortController();
     const request = { product, list: data ?? [], canDownload: !isFetching, signal: controller.signal };
     void loadImages(runtime, request, setProgress);
     return () => controller.abort();
-  }, [data, isEnabled, isFetching, product, runtime]);
+  }, [data, isEnabled, isFetching, isOnline, product, runtime]);
 
   const discardFrame = useCallback(
     (imageUri: string) => {

@@ -157,6 +157,17 @@ describe('without a cache', () => {
     expect(screen.getByText('12 / 12')).toBeVisible();
   });
 
+  test('images that failed load when the connection returns', async () => {
+    mockServer.setOverride('images', closeConnection);
+    const { services } = await openClouds('radar', { isOnline: false });
+    mockServer.setOverride('images', null);
+
+    await act(async () => services.network.setOnline(true));
+    await waitForFrames();
+
+    expect(screen.getByText('12 / 12')).toBeVisible();
+  });
+
   test('radar falls back to URLs from the clock when its list fails', async () => {
     mockServer.setScenario('badKey');
 

@@ -90,7 +90,7 @@ export function PlayerControls(props: PlayerControlsProps): ReactElement {
       </View>
       <View style={controlStyles.row}>
         {isStill ? (
-          <Text variant="secondary" color="secondaryText">
+          <Text variant="secondary" color="secondaryText" maxScale={MAX_LABEL_SCALE}>
             {messages.still}
           </Text>
         ) : (

@@ -11,6 +11,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import {
   clampTransform,
+  getCentroid,
   getContentPoint,
   getMaxOffset,
   MIN_SCALE,
@@ -47,6 +48,7 @@ export function ZoomView(props: ZoomViewProps): ReactElement {
   const scale = props.scale ?? ownScale;
   const offsetX = useSharedValue(0);
   const offsetY = useSharedValue(0);
+  const focus = useSharedValue<Point>({ x: 0, y: 0 });
 
   // The offset is clamped whenever it is read, so the bounds also hold after either size changes.
   const animatedStyle = useAnimatedStyle(() => {
@@ -74,9 +76,11 @@ export function ZoomView(props: ZoomViewProps): ReactElement {
 
     const pinch = Gesture.Pinch()
       .withTestId('zoom-pinch')
-      .onChange(({ scaleChange, focalX, focalY }) => {
-        const focus = { x: focalX, y: focalY };
-        setTransform(scaleAroundPoint(getTransform(), scaleChange, focus, viewport.get(), maxScale));
+      // The touches are relative to the view on every platform, which the pinch's own focal point is not.
+      .onTouchesDown(({ allTouches }) => focus.set(getCentroid(allTouches)))
+      .onTouchesMove(({ allTouches }) => focus.set(getCentroid(allTouches)))
+      .onChange(({ scaleChange }) => {
+        setTransform(scaleAroundPoint(getTransform(), scaleChange, focus.get(), viewport.get(), maxScale));
       })
       .onEnd(() => {
         if (onZoomEnd) scheduleOnRN(onZoomEnd, scale.get());
@@ -107,7 +111,7 @@ export function ZoomView(props: ZoomViewProps): ReactElement {
       });
 
     return Gesture.Race(Gesture.Simultaneous(pinch, pan), tap);
-  }, [content, maxScale, offsetX, offsetY, onTap, onZoomEnd, scale, viewport]);
+  }, [content, focus, maxScale, offsetX, offsetY, onTap, onZoomEnd, scale, viewport]);
 
   return (
     <GestureDetector gesture={gesture}>

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { clampTransform, getContentPoint, scaleAroundPoint } from './zoomGeometry';
+import { clampTransform, getCentroid, getContentPoint, scaleAroundPoint } from './zoomGeometry';
 
 const viewport = { width: 400, height: 800 };
 const content = { width: 400, height: 300 };
@@ -14,6 +14,15 @@ const transforms = fc.record({
   y: createNumbers(-2000, 2000),
 });
 const viewportPoints = fc.record({ x: createNumbers(0, 400), y: createNumbers(0, 800) });
+
+test('the centroid of two fingers is midway between them', () => {
+  expect(
+    getCentroid([
+      { x: 0, y: 10 },
+      { x: 40, y: 30 },
+    ]),
+  ).toEqual({ x: 20, y: 20 });
+});
 
 test('the content under the fingers stays under them during a pinch', () => {
   fc.assert(

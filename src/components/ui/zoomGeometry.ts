@@ -20,6 +20,17 @@ function clampNumber(value: number, min: number, max: number): number {
   return Math.min(Math.max(value, min), max);
 }
 
+/** Returns the mean of `points`, or the origin when there are none. */
+export function getCentroid(points: Point[]): Point {
+  'worklet';
+  const centroid = { x: 0, y: 0 };
+  for (const { x, y } of points) {
+    centroid.x += x / points.length;
+    centroid.y += y / points.length;
+  }
+  return centroid;
+}
+
 /** Returns the largest offset on each axis that opens no gap at an edge. Content that fits stays centred. */
 export function getMaxOffset(scale: number, content: Size, viewport: Size): Point {
   'worklet';
