@@ -43,7 +43,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     columnGap: spacing.md,
     paddingHorizontal: spacing.md,
-    paddingTop: spacing.xs,
+    paddingTop: spacing.sm,
   },
   item: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

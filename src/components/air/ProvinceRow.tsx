@@ -36,42 +36,34 @@ export function ProvinceRow({ average }: { average: ProvinceAverage }): ReactEle
   ]);
 
   return (
-    <Touchable label={label} onPress={() => openProvince(average.province)} style={styles.row}>
-      <View style={[styles.main, isSingleLine && styles.singleLine]}>
-        <Text variant="row" style={styles.name}>
-          {name}
-        </Text>
-        <Text variant="secondary" color="secondaryText" style={styles.values}>
+    <Touchable
+      label={label}
+      onPress={() => openProvince(average.province)}
+      style={[styles.row, isSingleLine && styles.line]}
+    >
+      <Text variant="row" style={isSingleLine && styles.name}>
+        {name}
+      </Text>
+      <View style={styles.line}>
+        <Text variant="secondary" color="secondaryText">
           {PARTICULATES.map((pollutant) => formatConcentration(pollutant, average[pollutant])).join(' · ')}
         </Text>
-      </View>
-      <View style={{ width: GRADE_COLUMN_WIDTHS[language] * fontScale }}>
-        <GradeLabel grade={average.grade} />
-        {gas && (
-          <Text variant="caption" color="secondaryText" align="right">
-            {messages.dueTo(messages.shortNames[gas])}
-          </Text>
-        )}
+        <View style={isSingleLine ? { width: GRADE_COLUMN_WIDTHS[language] * fontScale } : styles.grade}>
+          <GradeLabel grade={average.grade} />
+          {gas && (
+            <Text variant="caption" color="secondaryText" align="right">
+              {messages.dueTo(messages.shortNames[gas])}
+            </Text>
+          )}
+        </View>
       </View>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    minHeight: PROVINCE_ROW_HEIGHT,
-    paddingVertical: spacing.xs,
-  },
-  main: { flex: 1 },
-  singleLine: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.sm,
-  },
-  name: { flexShrink: 1 },
-  values: { flexShrink: 0 },
+  row: { minHeight: PROVINCE_ROW_HEIGHT, paddingVertical: spacing.sm },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  name: { flex: 1 },
+  grade: { flex: 1 },
 });
