@@ -4,13 +4,14 @@ import { useSharedValue } from 'react-native-reanimated';
 
 import { Text } from '@/components/ui/Text';
 import { ZoomView } from '@/components/ui/ZoomView';
-import { MIN_SCALE, type Point, type Size } from '@/components/ui/zoomGeometry';
+import { MIN_SCALE, type Point, type Size, type ZoomTransform } from '@/components/ui/zoomGeometry';
 import { getMapPoint, MAP_HEIGHT_KM, MAP_WIDTH_KM, type MapPoint } from '@/domain/air/mapGeometry';
 import { useMessages } from '@/i18n/language';
 import { airMessages } from '@/i18n/messages/air';
 import { useTheme } from '@/theme/theme';
 
 import { MapAnchor } from './MapAnchor';
+import { MapDetail } from './MapDetail';
 import { MapDrawing, type MarkerGroup } from './MapDrawing';
 import { PositionMarker } from './PositionMarker';
 
@@ -40,7 +41,7 @@ export function MapCanvas({
   const { colors } = useTheme();
   const { islands } = useMessages(airMessages);
   const zoomScale = useSharedValue(MIN_SCALE);
-  const [settledScale, setSettledScale] = useState(MIN_SCALE);
+  const [transform, setTransform] = useState<ZoomTransform>({ scale: MIN_SCALE, x: 0, y: 0 });
   const pointsPerKm = Math.min(viewport.width / MAP_WIDTH_KM, viewport.height / MAP_HEIGHT_KM);
   const handleTap = useCallback(
     ({ x, y }: Point) => onTap({ x: x / pointsPerKm, y: y / pointsPerKm }),
@@ -55,15 +56,23 @@ export function MapCanvas({
       maxScale={MAX_SCALE}
       scale={zoomScale}
       onTap={handleTap}
-      onZoomEnd={setSettledScale}
+      onSettle={setTransform}
     >
       <MapDrawing
         region={WHOLE_MAP}
         width={MAP_WIDTH_KM * pointsPerKm}
         markerGroups={markerGroups}
-        zoomScale={settledScale}
-        kmPerPoint={1 / (pointsPerKm * settledScale)}
+        zoomScale={transform.scale}
+        kmPerPoint={1 / (pointsPerKm * transform.scale)}
       />
+      {transform.scale > MIN_SCALE && (
+        <MapDetail
+          viewport={viewport}
+          transform={transform}
+          pointsPerKm={pointsPerKm}
+          markerGroups={markerGroups}
+        />
+      )}
       <MapAnchor point={ULLEUNGDO} {...anchorProps}>
         <Text variant="caption" color="secondaryText" maxScale={1} style={styles.labelAbove}>
           {islands.ulleungdo}

@@ -29,7 +29,8 @@ interface ZoomViewProps {
   children: ReactNode;
   /** `point` is in unscaled content coordinates. A tap beside the content gives a point outside its size. */
   onTap?: (point: Point, scale: number) => void;
-  onZoomEnd?: (scale: number) => void;
+  /** Called when a pinch ends, and when a pan comes to rest. */
+  onSettle?: (transform: ZoomTransform) => void;
   /** The shared value that holds the scale, for an overlay that keeps its size. Its initial value must be 1. */
   scale?: SharedValue<number>;
 }
@@ -38,7 +39,7 @@ const MAX_TAP_DISTANCE = 10;
 
 /** Fills its parent and centres `children`, which the user can pinch and pan. Gestures cause no React render. */
 export function ZoomView(props: ZoomViewProps): ReactElement {
-  const { contentWidth, contentHeight, maxScale, children, onTap, onZoomEnd } = props;
+  const { contentWidth, contentHeight, maxScale, children, onTap, onSettle } = props;
   const content = useMemo(
     () => ({ width: contentWidth, height: contentHeight }),
     [contentWidth, contentHeight],
@@ -74,6 +75,11 @@ export function ZoomView(props: ZoomViewProps): ReactElement {
       offsetY.set(transform.y);
     }
 
+    function reportTransform(isFinished: boolean = true): void {
+      'worklet';
+      if (onSettle && isFinished) scheduleOnRN(onSettle, getTransform());
+    }
+
     const pinch = Gesture.Pinch()
       .withTestId('zoom-pinch')
       // The touches are relative to the view on every platform, which the pinch's own focal point is not.
@@ -82,9 +88,7 @@ export function ZoomView(props: ZoomViewProps): ReactElement {
       .onChange(({ scaleChange }) => {
         setTransform(scaleAroundPoint(getTransform(), scaleChange, focus.get(), viewport.get(), maxScale));
       })
-      .onEnd(() => {
-        if (onZoomEnd) scheduleOnRN(onZoomEnd, scale.get());
-      });
+      .onEnd(() => reportTransform());
 
     const pan = Gesture.Pan()
       .withTestId('zoom-pan')
@@ -98,9 +102,11 @@ export function ZoomView(props: ZoomViewProps): ReactElement {
       .onEnd(({ velocityX, velocityY }) => {
         setTransform(getTransform());
         const { x, y } = getMaxOffset(scale.get(), content, viewport.get());
-        offsetX.set(withDecay({ velocity: velocityX, clamp: [-x, x] }));
-        offsetY.set(withDecay({ velocity: velocityY, clamp: [-y, y] }));
-      });
+        offsetX.set(withDecay({ velocity: velocityX, clamp: [-x, x] }, reportTransform));
+        offsetY.set(withDecay({ velocity: velocityY, clamp: [-y, y] }, reportTransform));
+      })
+      // A touch that stops the deceleration without panning also leaves the content at rest.
+      .onFinalize((_event, hasPanned) => reportTransform(!hasPanned));
 
     const tap = Gesture.Tap()
       .withTestId('zoom-tap')
@@ -111,7 +117,7 @@ export function ZoomView(props: ZoomViewProps): ReactElement {
       });
 
     return Gesture.Race(Gesture.Simultaneous(pinch, pan), tap);
-  }, [content, focus, maxScale, offsetX, offsetY, onTap, onZoomEnd, scale, viewport]);
+  }, [content, focus, maxScale, offsetX, offsetY, onTap, onSettle, scale, viewport]);
 
   return (
     <GestureDetector gesture={gesture}>
