@@ -6,12 +6,12 @@ import { deviceBadgeService } from './badgeService';
 import { createDeviceFrameCacheService } from './frameCacheService';
 import { deviceLocationService } from './locationService';
 import { deviceNetworkService } from './networkService';
-import type { Services } from './services';
+import { DATA_GO_KR_URL, type Services } from './services';
 import { deviceShareService } from './shareService';
 
 export function createDeviceServices(): Services {
   return {
-    apiBaseUrl: 'https://apis.data.go.kr',
+    apiBaseUrl: DATA_GO_KR_URL,
     serviceKey: Constants.expoConfig?.extra?.serviceKey ?? null,
     backgroundTask: deviceBackgroundTaskService,
     badge: deviceBadgeService,

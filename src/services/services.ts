@@ -5,6 +5,8 @@ import type { LocationService } from './locationService';
 import type { NetworkService } from './networkService';
 import type { ShareService } from './shareService';
 
+export const DATA_GO_KR_URL = 'https://apis.data.go.kr';
+
 /** Everything outside the app's own code. The entry point passes it to `registerApp`. */
 export interface Services {
   apiBaseUrl: string;
