@@ -1,10 +1,10 @@
-import type { Browser, Page, Request } from 'playwright-core';
+import type { Browser } from 'playwright-core';
 
 import type { Language } from '@/i18n/language';
 import type { ColorScheme } from '@/theme/tokens';
 
-import { MOCK_PATH_PREFIX } from '../../dev/mockServer/mockUrl';
 import { createPreviewPage, launchPreview, type PreviewOptions } from '../preview';
+import { trackRequests } from '../requestTracker';
 import type { Shot } from './shot';
 
 export interface Variant {
@@ -17,23 +17,6 @@ export interface Variant {
 const DEFAULT_CLOCK = '2026-10-13T14:52';
 /** Longer than the delay between retries and than any transition. */
 const IDLE_DURATION_MS = 1200;
-
-/** Returns a function that resolves once `page` has had no stand-in request in flight for a while. */
-function trackRequests(page: Page): () => Promise<void> {
-  const pendingRequests = new Set<Request>();
-  let lastActivityAt = Date.now();
-  function finishRequest(request: Request): void {
-    if (pendingRequests.delete(request)) lastActivityAt = Date.now();
-  }
-  page.on('request', (request) => request.url().includes(MOCK_PATH_PREFIX) && pendingRequests.add(request));
-  page.on('requestfinished', finishRequest).on('requestfailed', finishRequest);
-  page.on('load', () => (lastActivityAt = Date.now()));
-
-  return async () => {
-    do await page.waitForTimeout(300);
-    while (pendingRequests.size > 0 || Date.now() - lastActivityAt < IDLE_DURATION_MS);
-  };
-}
 
 /** Returns the PNG of `shot` in `variant`, and prints the console's warnings. */
 export async function captureShot(
@@ -49,7 +32,8 @@ export async function captureShot(
     language,
     width,
   });
-  const waitForRequests = trackRequests(page);
+  const tracker = trackRequests(page);
+  const waitForRequests = (): Promise<void> => tracker.waitForIdle(IDLE_DURATION_MS);
   const launch = ({ path = shot.path, params = shot.params }: PreviewOptions): Promise<void> =>
     launchPreview(page, serverUrl, {
       path,

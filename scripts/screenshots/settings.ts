@@ -2,10 +2,8 @@ import { settingsMessages } from '@/i18n/messages/settings';
 import { shareMessages } from '@/i18n/messages/share';
 
 import type { Shot } from './shot';
-import { AEWOL_EUP, SEOGYO_DONG, U_DONG } from '../../test/utils/userData';
+import { AEWOL_EUP, BUNGMUNNO_1_GA, SEOGYO_DONG, U_DONG } from '../../test/utils/userData';
 
-/** 충청북도 청주시 상당구 북문로1가, which has long names in both languages. */
-const BUNGMUNNO_1_GA = '4311110200';
 const areaCodes = [SEOGYO_DONG, U_DONG, AEWOL_EUP, BUNGMUNNO_1_GA];
 const sharePath = `/share?areaKey=${SEOGYO_DONG}`;
 

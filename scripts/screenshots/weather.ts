@@ -1,12 +1,11 @@
 import type { Page } from 'playwright-core';
 
 import type { Shot } from './shot';
-import { AEWOL_EUP, SEOGYO_DONG, U_DONG } from '../../test/utils/userData';
+import { AEWOL_EUP, BUNGMUNNO_1_GA, SEOGYO_DONG, U_DONG } from '../../test/utils/userData';
 
 const areaCodes = [SEOGYO_DONG, U_DONG, AEWOL_EUP];
-/** 전남광주통합특별시 여수시 서교동 and 충청북도 청주시 상당구 북문로1가. */
+/** 전남광주통합특별시 여수시 서교동. */
 const LONG_PROVINCE_AREA = '1213011300';
-const LONG_DISTRICT_AREA = '4311110200';
 
 async function scrollPage(page: Page, offset: number): Promise<void> {
   await page
@@ -29,7 +28,7 @@ export const weatherShots: Shot[] = [
   },
   {
     name: 'cold',
-    areaCodes: [LONG_DISTRICT_AREA],
+    areaCodes: [BUNGMUNNO_1_GA],
     settings: { tempFont: 'mono' },
     params: { scenario: 'coldWave', clock: '2027-01-13T06:52' },
   },
