@@ -65,7 +65,7 @@ function clamp(value: number, min: number, max: number): number {
 }
 
 /** A cosine with the given `period` that is 1 at `peak`. */
-function getWave(position: number, period: number, peak = 0): number {
+export function getWave(position: number, period: number, peak = 0): number {
   return Math.cos((2 * Math.PI * (position - peak)) / period);
 }
 

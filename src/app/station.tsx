@@ -13,6 +13,7 @@ import { formatAirName } from '@/i18n/airNames';
 import { useLanguage, useMessages } from '@/i18n/language';
 import { airMessages } from '@/i18n/messages/air';
 import { commonMessages } from '@/i18n/messages/common';
+import { joinPhrases } from '@/i18n/phrases';
 
 export { ErrorBoundary } from '@/components/ui/ErrorBoundary';
 
@@ -32,7 +33,7 @@ export default function StationScreen(): ReactElement {
   ];
   return (
     <Screen>
-      <Header title={title || tabs.air} overline={overlineParts?.filter(Boolean).join(' · ')} />
+      <Header title={title || tabs.air} overline={joinPhrases(overlineParts ?? [], ' · ')} />
       <ReadingsGate>
         {(readings) =>
           readings && !reading ? (

@@ -4,6 +4,7 @@ import type { Settings } from './settings';
 import { isMeasurementStale } from './staleness';
 import { roundTemperature } from './temperature';
 import { getEpochMs, HOUR_MS, type Instant } from './time';
+import { instantSchema } from './timeSchemas';
 
 const BADGE_LIFETIME_MS = 2 * HOUR_MS;
 
@@ -12,8 +13,8 @@ export const badgeReadingSchema = v.object({
   /** The id of the observation resource, which names the source's grid cell. */
   sourceId: v.string(),
   lastBadgeTemp: v.nullable(v.number()),
-  observedAt: v.pipe(v.string(), v.isoTimestamp()),
-  updatedAt: v.pipe(v.string(), v.isoTimestamp()),
+  observedAt: instantSchema,
+  updatedAt: instantSchema,
 });
 
 export type BadgeReading = v.InferOutput<typeof badgeReadingSchema>;

@@ -5,6 +5,7 @@ import { CLOUD_PRODUCTS, type CloudProduct } from './settings';
 import { isMeasurementStale } from './staleness';
 import { getSunTimes, isDaylight } from './sun';
 import { addDays, floorToKstInterval, getEpochMs, getKstDate, type Instant, MINUTE_MS } from './time';
+import { instantSchema } from './timeSchemas';
 
 export const LOOP_FRAME_COUNT = 12;
 export const RADAR_INTERVAL_MS = 5 * MINUTE_MS;
@@ -15,7 +16,7 @@ const SEOUL: Position = { lat: 37.5665, lon: 126.978 };
 
 const cloudFrameSchema = v.object({
   product: v.picklist(CLOUD_PRODUCTS),
-  validAt: v.pipe(v.string(), v.isoTimestamp()),
+  validAt: instantSchema,
   /** The agency's HTTPS URL. */
   imageUri: v.string(),
   /** The local URI of the image, or null while it is not loaded. */

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import { precipitationSchema } from './precipitation';
+import { dateSchema, instantSchema } from './timeSchemas';
 
 /** KMA's SKY codes. */
 export const SKY_CODE = { clear: 1, mostlyCloudy: 3, overcast: 4 } as const;
@@ -16,9 +17,6 @@ export const PTY_CODE = {
   raindropsAndFlurries: 6,
   flurries: 7,
 } as const;
-
-const instantSchema = v.pipe(v.string(), v.isoTimestamp());
-const dateSchema = v.pipe(v.string(), v.isoDate());
 
 /** A measured or forecast value, or null when it is missing. */
 const valueSchema = v.nullable(v.pipe(v.number(), v.finite()));

@@ -103,7 +103,7 @@ export function createResourceQuery<Data>(
     queryKey,
     async queryFn() {
       const data = await resource.fetchData(apiClient, new Date(), queryClient.getQueryData<Data>(queryKey));
-      void dataCache.writeEntry(cacheKey, data);
+      dataCache.writeEntry(cacheKey, data);
       return data;
     },
     initialData: () => dataCache.readEntry(cacheKey, resource.schema),

@@ -26,7 +26,7 @@ export function createRuntime(services: Services): Runtime {
     serviceKey: services.serviceKey,
     quotaStore: {
       getSuspendedUntil: (key) => dataCache.readEntry(`quota/${key}`, v.number()),
-      setSuspendedUntil: (key, epochMs) => void dataCache.writeEntry(`quota/${key}`, epochMs),
+      setSuspendedUntil: (key, epochMs) => dataCache.writeEntry(`quota/${key}`, epochMs),
     },
   });
   let storageLoad: Promise<void> | null = null;

@@ -1,28 +1,10 @@
-import { useState } from 'react';
-
-import type { ResourceName } from './resource';
+import { refetchDueResources, type ResourceKey } from './resource';
 import { useRuntime } from './runtime';
 
-const AIR_RESOURCE_NAMES: ResourceName[] = ['airReadings', 'airStations', 'airHistory', 'dustForecast'];
+const AIR_RESOURCE_KEYS: ResourceKey[] = [['airReadings'], ['airStations'], ['airHistory'], ['dustForecast']];
 
-/** `refresh` requests only the air data in use that has failed or expired, because all users share one quota. */
-export function useAirRefresh(): { isRefreshing: boolean; refresh: () => Promise<void> } {
+/** Returns a function that requests only the air data that has failed or expired, because all users share one quota. */
+export function useAirRefresh(): () => Promise<void> {
   const { queryClient } = useRuntime();
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
-  async function refresh(): Promise<void> {
-    setIsRefreshing(true);
-    await queryClient.refetchQueries(
-      {
-        type: 'active',
-        predicate: (query) =>
-          AIR_RESOURCE_NAMES.some((name) => name === query.queryKey[0]) &&
-          (query.state.status === 'error' || query.isStale()),
-      },
-      { cancelRefetch: false },
-    );
-    setIsRefreshing(false);
-  }
-
-  return { isRefreshing, refresh };
+  return () => refetchDueResources(queryClient, AIR_RESOURCE_KEYS);
 }

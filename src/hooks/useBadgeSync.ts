@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 
+import { ignoreError } from '@/domain/ignoreError';
 import { useBadgePermission } from '@/stores/badge';
 import { useSettings } from '@/stores/settings';
 import { getBadgeResource, updateBadge } from '@/tasks/updateBadge';
@@ -8,11 +9,9 @@ import { useIsAppActive } from './appState';
 import { type Runtime, useRuntime } from './runtime';
 import { useArea } from './useArea';
 
-/** The Weather page reports a failed request, and the next update or launch tries again. */
-function ignoreFailure(): void {}
-
+/** A failure is ignored: the Weather page reports a failed request, and the next update or launch tries again. */
 function startBadgeUpdate(runtime: Runtime): void {
-  updateBadge(runtime, 'foreground').catch(ignoreFailure);
+  updateBadge(runtime, 'foreground').catch(ignoreError);
 }
 
 /** Updates the badge whenever a screen receives its source's observation. Returns the function that unsubscribes. */
@@ -43,6 +42,6 @@ export function useBadgeSync(): void {
 
   useEffect(() => {
     const { backgroundTask } = runtime.services;
-    (badgeEnabled ? backgroundTask.registerTask() : backgroundTask.unregisterTask()).catch(ignoreFailure);
+    (badgeEnabled ? backgroundTask.registerTask() : backgroundTask.unregisterTask()).catch(ignoreError);
   }, [runtime, badgeEnabled]);
 }

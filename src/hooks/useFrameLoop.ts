@@ -61,7 +61,7 @@ async function loadImages(
   reportProgress(loadedFrames, true);
   if (signal.aborted || loadedFrames.length === 0) return;
 
-  void dataCache.writeEntry(cacheKey, list);
+  dataCache.writeEntry(cacheKey, list);
   for (const { imageUri } of savedList) {
     if (!list.some((frame) => frame.imageUri === imageUri)) frameCache.deleteFrame(imageUri);
   }

@@ -5,6 +5,7 @@ import { formatCondition } from '@/i18n/conditions';
 import { formatTime } from '@/i18n/dates';
 import { useLanguage, useMessages } from '@/i18n/language';
 import { shareMessages } from '@/i18n/messages/share';
+import { joinPhrases } from '@/i18n/phrases';
 
 import { useCurrentWeather } from './useCurrentWeather';
 import { useNow } from './useNow';
@@ -27,8 +28,8 @@ export function useShareText(area: Area): string {
       condition && formatCondition(condition, language).toLowerCase(),
       popPct !== null && messages.rainChance(popPct),
     ];
-    const details = [temperature, ...(timeline.isStale ? [] : forecastDetails)].filter(Boolean);
-    return details.length > 0 ? messages.now(details.join(', ')) : messages.weather;
+    const details = joinPhrases([temperature, ...(timeline.isStale ? [] : forecastDetails)]);
+    return details ? messages.now(details) : messages.weather;
   }
 
   return `${formatAreaName(area, language)} ${describeWeather()}`;

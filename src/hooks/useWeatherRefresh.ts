@@ -1,5 +1,4 @@
 import type { QueryClient } from '@tanstack/react-query';
-import { useState } from 'react';
 
 import { type Area, type AreaKey, CURRENT_LOCATION, getCellId } from '@/domain/area';
 import { getForecastRegions } from '@/domain/forecastRegions';
@@ -41,7 +40,6 @@ function acquireRefresh(queryClient: QueryClient, areaKey: AreaKey): boolean {
 }
 
 interface WeatherRefresh {
-  isRefreshing: boolean;
   /** Pull to refresh: requests the observation and whatever else is due, at most once a minute for each area. */
   refresh(): Promise<void>;
   /** Requests only what has failed or is out of date. */
@@ -51,17 +49,14 @@ interface WeatherRefresh {
 export function useWeatherRefresh(areaKey: AreaKey, area: Area): WeatherRefresh {
   const { queryClient, services } = useRuntime();
   const messages = useMessages(weatherMessages);
-  const [isRefreshing, setIsRefreshing] = useState(false);
   const retry = (): Promise<void> => refetchDueResources(queryClient, listPageResourceKeys(area));
 
   async function refresh(): Promise<void> {
     if (!acquireRefresh(queryClient, areaKey)) return showToast({ message: messages.refreshThrottled });
-    setIsRefreshing(true);
     if (areaKey === CURRENT_LOCATION) void refreshLocation(services.location);
     await queryClient.invalidateQueries({ queryKey: ['observation', getCellId(area)], refetchType: 'none' });
     await retry();
-    setIsRefreshing(false);
   }
 
-  return { isRefreshing, refresh, retry };
+  return { refresh, retry };
 }

@@ -14,6 +14,7 @@ import type { Instant } from '@/domain/time';
 import { formatTime } from './dates';
 import type { Language } from './language';
 import { airMessages } from './messages/air';
+import { joinPhrases } from './phrases';
 
 /** Never drops a digit, so that the displayed number is the one that was graded. */
 export function formatConcentration(pollutant: Pollutant, value: number | null): string {
@@ -42,12 +43,8 @@ export function formatMeasuredAt(measuredAt: string | null, now: Instant, langua
 
 /** `PM2.5 unhealthy`, `초미세 나쁨`. */
 export function formatDustGrade(pollutant: Particulate, grade: Grade | null, language: Language): string {
-  return `${airMessages[language].shortNames[pollutant]} ${formatGrade(grade, language).toLowerCase()}`;
-}
-
-/** Joins the parts that are not empty into the label of a screen reader. */
-export function joinLabelParts(parts: (string | null)[]): string {
-  return parts.filter(Boolean).join(', ');
+  // A line does not break between a pollutant and its grade.
+  return `${airMessages[language].shortNames[pollutant]}\u00a0${formatGrade(grade, language).toLowerCase()}`;
 }
 
 /** `PM10 45 Moderate, PM2.5 No data`, for a screen reader. */
@@ -56,7 +53,7 @@ export function describeConcentrations(
   pollutants: readonly Pollutant[],
   language: Language,
 ): string {
-  return joinLabelParts(
+  return joinPhrases(
     pollutants.map((pollutant) => {
       const value = concentrations[pollutant];
       const valueText = value === null ? '' : `${formatConcentration(pollutant, value)} `;

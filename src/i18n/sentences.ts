@@ -5,6 +5,7 @@ import type { YesterdayComparison } from '@/domain/yesterday';
 
 import { formatCondition } from './conditions';
 import { defineMessages, type Language } from './language';
+import { joinPhrases } from './phrases';
 
 /** Each period of the day, by its last hour. */
 const KOREAN_DAY_PERIODS = [
@@ -93,12 +94,4 @@ export function formatHeadline(
     comparison && formatComparison(comparison, language),
   ]);
   return headline.charAt(0).toUpperCase() + headline.slice(1);
-}
-
-/** Joins the phrases that are present. */
-export function joinPhrases(
-  phrases: (string | null | undefined | false)[],
-  separator: string = ', ',
-): string {
-  return phrases.filter(Boolean).join(separator);
 }

@@ -1,6 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as v from 'valibot';
 
+import { ignoreError } from '@/domain/ignoreError';
+
 const KEY_PREFIX = 'cache.';
 
 /** Counted in UTF-16 code units of keys and values. With Korean text in UTF-8, the total stays under 1 MB. */
@@ -11,8 +13,10 @@ export interface DataCache {
   load(): Promise<void>;
   /** Returns undefined when the entry is absent, corrupt, or no longer matches `schema`. */
   readEntry<Data>(key: string, schema: v.GenericSchema<unknown, Data>): Data | undefined;
-  /** The entry is readable at once. The promise resolves when it is on disk. */
-  writeEntry(key: string, data: unknown): Promise<void>;
+  /** The entry is readable at once. */
+  writeEntry(key: string, data: unknown): void;
+  /** Resolves when the entries written so far are on disk or have failed. */
+  flush(): Promise<void>;
   /** Returns when the entry was written, in epoch milliseconds, or 0 when it is absent. */
   getSaveTime(key: string): number;
   /** Returns when an entry whose key starts with `keyPrefix` was last written, or null. */
@@ -24,11 +28,10 @@ function parseSaveTime(text: string): number {
   return parseInt(text, 10) || 0;
 }
 
-function ignoreStorageFailure(): void {}
-
 /** Holds every entry as text and parses one only when it is read, so launch time does not grow with the areas. */
 export function createDataCache(): DataCache {
   const texts = new Map<string, string>();
+  let lastWrite = Promise.resolve();
 
   /** Removes the oldest entries other than `keptKey` until the rest fit, and returns their keys. */
   function evictEntries(keptKey: string): string[] {
@@ -60,7 +63,7 @@ export function createDataCache(): DataCache {
   }
 
   return {
-    load: () => readStoredTexts().catch(ignoreStorageFailure),
+    load: () => readStoredTexts().catch(ignoreError),
 
     readEntry(key, schema) {
       const text = texts.get(KEY_PREFIX + key);
@@ -69,8 +72,11 @@ export function createDataCache(): DataCache {
       return result.success ? result.output : undefined;
     },
 
-    writeEntry: (key, data) =>
-      storeText(KEY_PREFIX + key, `${Date.now()} ${JSON.stringify(data)}`).catch(ignoreStorageFailure),
+    writeEntry(key, data) {
+      lastWrite = storeText(KEY_PREFIX + key, `${Date.now()} ${JSON.stringify(data)}`).catch(ignoreError);
+    },
+
+    flush: () => lastWrite,
 
     getSaveTime: (key) => parseSaveTime(texts.get(KEY_PREFIX + key) ?? ''),
 

@@ -49,14 +49,11 @@ async function applyReading(badge: BadgeService): Promise<void> {
 /** Resolves after the cache write, because the system may end the process as soon as the task has finished. */
 async function fetchInBackground<Data>(runtime: Runtime, resource: Resource<Data>): Promise<Data> {
   const { queryClient, dataCache } = runtime;
-  let cacheWrite = Promise.resolve();
-  const writeEntry = (key: string, value: unknown): Promise<void> =>
-    (cacheWrite = dataCache.writeEntry(key, value));
-  const query = createResourceQuery({ ...runtime, dataCache: { ...dataCache, writeEntry } }, resource);
+  const query = createResourceQuery(runtime, resource);
   // A screen's retry pauses until the app is in the foreground again, and fetchQuery would wait for it.
   await queryClient.cancelQueries({ queryKey: query.queryKey, fetchStatus: 'paused' });
   const data = await queryClient.fetchQuery({ ...query, retry: false });
-  await cacheWrite;
+  await dataCache.flush();
   return data;
 }
 

@@ -173,9 +173,9 @@ test('runs make no more requests once the launcher has refused a badge', async (
 test('a run ends only after its cache write has finished', async () => {
   const events: string[] = [];
   const runtime = createRuntime(services);
-  jest.spyOn(runtime.dataCache, 'writeEntry').mockImplementation(async () => {
+  AsyncStorage.setItem.mockImplementationOnce(async (key) => {
     await new Promise((resolve) => setTimeout(resolve, 1000));
-    events.push('cache written');
+    events.push(`${key.split('.')[0]} written`);
   });
   defineBadgeTask(runtime);
 

@@ -10,15 +10,12 @@ import { DAY_MS, getEpochMs, getKstHour, HOUR_MS, type Instant } from '@/domain/
 
 import type { MockRequest } from '../types';
 import { getNoise, ROADSIDE_NETWORK, type SyntheticStation } from './stations';
+import { getWave } from '../weatherModel';
 
 export type AirContext = Pick<MockRequest, 'now' | 'scenario'>;
 
 const YEAR_DAYS = 365.2422;
 const DUSTIEST_DAY_OF_YEAR = 45;
-
-function getWave(position: number, period: number, peak = 0): number {
-  return Math.cos((2 * Math.PI * (position - peak)) / period);
-}
 
 /** Returns the regional PM2.5 in µg/m³: highest in late winter and in the north-west, with episodes that drift east. */
 export function simulateRegionalPm25(

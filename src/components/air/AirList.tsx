@@ -4,11 +4,13 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { LocationHint } from '@/components/areas/LocationHint';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { StaleContent } from '@/components/ui/StaleContent';
+import { useScrollProps } from '@/components/ui/useScrollProps';
 import { computeProvinceAverages, PROVINCE_ORDER } from '@/domain/air/provinces';
 import { type AirReading, getPrevailingHour, isReadingStale } from '@/domain/air/readings';
-import { useAirArea } from '@/hooks/useAirArea';
+import { useAirRefresh } from '@/hooks/useAirRefresh';
 import { useAirStations } from '@/hooks/useAirStations';
 import { useNow } from '@/hooks/useNow';
+import { usePrimaryArea } from '@/hooks/usePrimaryArea';
 import { formatTime } from '@/i18n/dates';
 import { useLanguage, useMessages } from '@/i18n/language';
 import { airMessages } from '@/i18n/messages/air';
@@ -19,7 +21,6 @@ import { DustForecastSection } from './DustForecastSection';
 import { NearestStation } from './NearestStation';
 import { PlaceholderRows } from './PlaceholderRows';
 import { PROVINCE_ROW_HEIGHT, ProvinceRow } from './ProvinceRow';
-import { useAirScrollProps } from './useAirScrollProps';
 
 function ProvinceAverages({ readings }: { readings: AirReading[] | undefined }): ReactElement {
   const stations = useAirStations().data;
@@ -49,14 +50,14 @@ function ProvinceAverages({ readings }: { readings: AirReading[] | undefined }):
 
 /** The nearest station, the dust forecast and the provinces. `readings` is undefined during the first load. */
 export function AirList({ readings }: { readings: AirReading[] | undefined }): ReactElement {
-  const airArea = useAirArea();
+  const primaryArea = usePrimaryArea();
   return (
-    <ScrollView testID="air-list" {...useAirScrollProps()}>
+    <ScrollView testID="air-list" {...useScrollProps(useAirRefresh())}>
       <View style={styles.sections}>
-        {airArea ? (
+        {primaryArea ? (
           <>
-            <NearestStation {...airArea} />
-            <DustForecastSection area={airArea.area} />
+            <NearestStation {...primaryArea} />
+            <DustForecastSection area={primaryArea.area} />
           </>
         ) : (
           <LocationHint />

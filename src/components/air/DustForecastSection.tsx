@@ -19,11 +19,12 @@ import { isForecastStale } from '@/domain/staleness';
 import { addDays, getKstDate } from '@/domain/time';
 import { useDustForecast } from '@/hooks/useDustForecast';
 import { useNow } from '@/hooks/useNow';
-import { formatDustGrade, joinLabelParts } from '@/i18n/airFormats';
+import { formatDustGrade } from '@/i18n/airFormats';
 import { formatAirName } from '@/i18n/airNames';
 import { formatRelativeDay, formatTime } from '@/i18n/dates';
 import { useLanguage, useMessages } from '@/i18n/language';
 import { airMessages } from '@/i18n/messages/air';
+import { joinPhrases } from '@/i18n/phrases';
 import { spacing } from '@/theme/tokens';
 
 import { GradeDot } from './GradeDot';
@@ -49,11 +50,7 @@ function ForecastDay({ forecasts, region, date, now }: ForecastDayProps): ReactE
     return { pollutant, grade, text: formatDustGrade(pollutant, grade, language) };
   });
   return (
-    <View
-      accessible
-      aria-label={joinLabelParts([dayText, ...lines.map(({ text }) => text)])}
-      style={styles.day}
-    >
+    <View accessible aria-label={joinPhrases([dayText, ...lines.map(({ text }) => text)])} style={styles.day}>
       <Text variant="secondary" color="secondaryText" style={styles.dayName}>
         {dayText}
       </Text>

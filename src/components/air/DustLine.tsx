@@ -9,12 +9,13 @@ import { isReadingStale } from '@/domain/air/readings';
 import type { Area } from '@/domain/area';
 import { useNearestReading } from '@/hooks/useNearestReading';
 import { useNow } from '@/hooks/useNow';
-import { formatDistance, formatDustGrade, formatMeasuredAt, joinLabelParts } from '@/i18n/airFormats';
+import { formatDistance, formatDustGrade, formatMeasuredAt } from '@/i18n/airFormats';
 import { formatAirName } from '@/i18n/airNames';
 import { formatTime } from '@/i18n/dates';
 import { useLanguage, useMessages } from '@/i18n/language';
 import { airMessages } from '@/i18n/messages/air';
 import { commonMessages } from '@/i18n/messages/common';
+import { joinPhrases } from '@/i18n/phrases';
 
 import { GradeDot } from './GradeDot';
 import { openStation } from './navigation';
@@ -47,11 +48,11 @@ export function DustLine({ area }: { area: Area }): ReactElement | null {
     .map(({ pollutant, grade }) => formatDustGrade(pollutant, grade, language))
     .join(messages.separator);
   const isStale = isReadingStale(reading.measuredAt, now);
-  const note = joinLabelParts([
+  const note = joinPhrases([
     distanceKm > DISTANT_STATION_KM ? formatDistance(distanceKm) : null,
     isStale && reading.measuredAt ? formatTime(reading.measuredAt, now, language) : null,
   ]);
-  const label = joinLabelParts([
+  const label = joinPhrases([
     text,
     messages.stationTitle(formatAirName(reading.stationName, language)),
     formatDistance(distanceKm),

@@ -4,10 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { getGrade, GRADE_SCALES, type Particulate } from '@/domain/air/grades';
 import type { HourlyDust } from '@/domain/air/history';
-import { formatConcentration, formatGrade, joinLabelParts } from '@/i18n/airFormats';
+import { formatConcentration, formatGrade } from '@/i18n/airFormats';
 import { formatTime } from '@/i18n/dates';
 import { useLanguage, useMessages } from '@/i18n/language';
 import { airMessages } from '@/i18n/messages/air';
+import { joinPhrases } from '@/i18n/phrases';
 import { useTheme } from '@/theme/theme';
 import { spacing } from '@/theme/tokens';
 
@@ -48,7 +49,7 @@ export function HistoryChart({ pollutant, hours, now }: HistoryChartProps): Reac
         formatTime(latestHour.measuredAt, now, language),
       )
     : null;
-  const label = joinLabelParts([messages.names[pollutant], messages.last24Hours, summary, latestText]);
+  const label = joinPhrases([messages.names[pollutant], messages.last24Hours, summary, latestText]);
 
   return (
     <View accessible role="img" aria-label={label} style={styles.chart}>

@@ -8,22 +8,22 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { findCausingGas, PARTICULATES } from '@/domain/air/grades';
 import { type AirReading, isReadingStale } from '@/domain/air/readings';
-import type { AirArea } from '@/hooks/useAirArea';
 import { useAirStations } from '@/hooks/useAirStations';
 import { useNearestReading } from '@/hooks/useNearestReading';
 import { useNow } from '@/hooks/useNow';
+import type { PrimaryArea } from '@/hooks/usePrimaryArea';
 import {
   describeConcentrations,
   formatConcentration,
   formatDistance,
   formatGrade,
   formatMeasuredAt,
-  joinLabelParts,
 } from '@/i18n/airFormats';
 import { formatAirName } from '@/i18n/airNames';
 import { getAreaNames } from '@/i18n/areaNames';
 import { useLanguage, useMessages } from '@/i18n/language';
 import { airMessages } from '@/i18n/messages/air';
+import { joinPhrases } from '@/i18n/phrases';
 import { spacing } from '@/theme/tokens';
 
 import { GradeScale } from './GradeScale';
@@ -48,7 +48,7 @@ function StationCard({ reading, distanceText, timeText }: StationCardProps): Rea
   const values = describeConcentrations(reading, PARTICULATES, language);
   return (
     <Touchable
-      label={joinLabelParts([name, distanceText, gradeText, gas && dueTo(names[gas]), values, timeText])}
+      label={joinPhrases([name, distanceText, gradeText, gas && dueTo(names[gas]), values, timeText])}
       onPress={() => openStation(reading.stationName)}
       style={styles.card}
     >
@@ -89,7 +89,7 @@ function StationCard({ reading, distanceText, timeText }: StationCardProps): Rea
 }
 
 /** The nearest working station to `area`. The distance names the area unless it is the current location. */
-export function NearestStation({ area, isCurrentLocation }: AirArea): ReactElement {
+export function NearestStation({ area, isCurrentLocation }: PrimaryArea): ReactElement {
   const { nearest, status } = useNearestReading(area);
   const stations = useAirStations();
   const now = useNow();

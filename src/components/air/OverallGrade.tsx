@@ -5,9 +5,10 @@ import { Placeholder } from '@/components/ui/Placeholder';
 import { Text } from '@/components/ui/Text';
 import { findWorstPollutant } from '@/domain/air/grades';
 import type { AirReading } from '@/domain/air/readings';
-import { formatGrade, joinLabelParts } from '@/i18n/airFormats';
+import { formatGrade } from '@/i18n/airFormats';
 import { type Language, useLanguage } from '@/i18n/language';
 import { airMessages } from '@/i18n/messages/air';
+import { joinPhrases } from '@/i18n/phrases';
 import { spacing } from '@/theme/tokens';
 
 import { getGradeColor } from './gradeColors';
@@ -40,7 +41,7 @@ export function OverallGrade({ reading }: { reading: AirReading }): ReactElement
   return (
     <View
       accessible
-      aria-label={joinLabelParts([airMessages[language].overallGrade, gradeText, cause])}
+      aria-label={joinPhrases([airMessages[language].overallGrade, gradeText, cause])}
       style={styles.block}
     >
       <Text

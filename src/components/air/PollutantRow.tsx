@@ -4,9 +4,10 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { getGrade, type Pollutant } from '@/domain/air/grades';
 import type { AirReading } from '@/domain/air/readings';
-import { formatConcentration, formatGrade, getUnit, joinLabelParts } from '@/i18n/airFormats';
+import { formatConcentration, formatGrade, getUnit } from '@/i18n/airFormats';
 import { useLanguage, useMessages } from '@/i18n/language';
 import { airMessages } from '@/i18n/messages/air';
+import { joinPhrases } from '@/i18n/phrases';
 import { useTheme } from '@/theme/theme';
 import { spacing } from '@/theme/tokens';
 
@@ -39,7 +40,7 @@ export function PollutantRow({
   const missingReason = reading.missingReasons?.[pollutant];
   const status = missingReason ? messages.missingReasons[missingReason] : formatGrade(grade, language);
   const valueText = formatConcentration(pollutant, value);
-  const label = joinLabelParts([
+  const label = joinPhrases([
     messages.names[pollutant],
     value === null ? null : `${valueText} ${getUnit(pollutant)}`,
     status,

@@ -5,10 +5,11 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { findCausingGas, PARTICULATES } from '@/domain/air/grades';
 import type { ProvinceAverage } from '@/domain/air/provinces';
-import { describeConcentrations, formatConcentration, formatGrade, joinLabelParts } from '@/i18n/airFormats';
+import { describeConcentrations, formatConcentration, formatGrade } from '@/i18n/airFormats';
 import { formatAirName } from '@/i18n/airNames';
 import { useLanguage, useMessages } from '@/i18n/language';
 import { airMessages } from '@/i18n/messages/air';
+import { joinPhrases } from '@/i18n/phrases';
 import { useTheme } from '@/theme/theme';
 import { spacing } from '@/theme/tokens';
 
@@ -28,7 +29,7 @@ export function ProvinceRow({ average }: { average: ProvinceAverage }): ReactEle
   const isSingleLine = useWindowDimensions().width >= MIN_SINGLE_LINE_WIDTHS[language] * fontScale;
   const name = formatAirName(average.province, language);
   const gas = findCausingGas(average);
-  const label = joinLabelParts([
+  const label = joinPhrases([
     name,
     formatGrade(average.grade, language),
     gas && messages.dueTo(messages.names[gas]),

@@ -3,9 +3,11 @@ import { FlatList, StyleSheet, View } from 'react-native';
 
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
+import { useScrollProps } from '@/components/ui/useScrollProps';
 import { computeProvinceAverages } from '@/domain/air/provinces';
 import type { AirReading } from '@/domain/air/readings';
 import { sortReadings, STATION_ORDERS, type StationOrder } from '@/domain/air/stationOrder';
+import { useAirRefresh } from '@/hooks/useAirRefresh';
 import { useAirStations } from '@/hooks/useAirStations';
 import { useNow } from '@/hooks/useNow';
 import { formatAirName } from '@/i18n/airNames';
@@ -19,7 +21,6 @@ import { PlaceholderRows } from './PlaceholderRows';
 import { READING_SUMMARY_HEIGHT, ReadingSummary } from './ReadingSummary';
 import { StationRow } from './StationRow';
 import { UnlistedMessage } from './UnlistedMessage';
-import { useAirScrollProps } from './useAirScrollProps';
 
 const VISIBLE_ROW_COUNT = 8;
 
@@ -33,7 +34,7 @@ interface ProvinceStationsProps {
 export function ProvinceStations({ province, readings }: ProvinceStationsProps): ReactElement {
   const [order, setOrder] = useState<StationOrder>('name');
   const stations = useAirStations().data;
-  const scrollProps = useAirScrollProps();
+  const scrollProps = useScrollProps(useAirRefresh());
   const now = useNow();
   const language = useLanguage();
   const messages = useMessages(airMessages);

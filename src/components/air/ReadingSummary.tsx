@@ -2,14 +2,15 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
+import { LabelledRow } from '@/components/ui/LabelledRow';
 import { StaleContent } from '@/components/ui/StaleContent';
 import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
 import { POLLUTANTS } from '@/domain/air/grades';
 import { type AirMeasurement, isReadingStale } from '@/domain/air/readings';
-import { describeConcentrations, formatGrade, formatMeasuredAt, joinLabelParts } from '@/i18n/airFormats';
+import { describeConcentrations, formatGrade, formatMeasuredAt } from '@/i18n/airFormats';
 import { formatTime } from '@/i18n/dates';
 import { useLanguage } from '@/i18n/language';
+import { joinPhrases } from '@/i18n/phrases';
 import { useTheme } from '@/theme/theme';
 import { spacing } from '@/theme/tokens';
 
@@ -31,41 +32,35 @@ export function ReadingSummary({ title, measurement, now, onPress }: ReadingSumm
   const language = useLanguage();
   const isLargeText = useTheme().fontScale > 1;
   const { grade, measuredAt } = measurement;
-  const label = joinLabelParts([
+  const label = joinPhrases([
     title,
     formatGrade(grade, language),
     grade === null ? null : describeConcentrations(measurement, POLLUTANTS, language),
     formatMeasuredAt(measuredAt, now, language),
   ]);
-  const content = (
-    <StaleContent isStale={isReadingStale(measuredAt, now)}>
-      <View style={[styles.heading, isLargeText && styles.stackedHeading]}>
-        <View style={styles.titles}>
-          <Text variant={language === 'ko' ? 'row' : 'title'} style={styles.title}>
-            {title}
-          </Text>
-          {measuredAt && (
-            <Text variant="caption" color="secondaryText">
-              {formatTime(measuredAt, now, language)}
+  return (
+    <LabelledRow label={label} onPress={onPress} style={styles.row}>
+      {' '}
+      <StaleContent isStale={isReadingStale(measuredAt, now)}>
+        <View style={[styles.heading, isLargeText && styles.stackedHeading]}>
+          <View style={styles.titles}>
+            <Text variant={language === 'ko' ? 'row' : 'title'} style={styles.title}>
+              {title}
             </Text>
-          )}
+            {measuredAt && (
+              <Text variant="caption" color="secondaryText">
+                {formatTime(measuredAt, now, language)}
+              </Text>
+            )}
+          </View>
+          <View style={[styles.grade, !isLargeText && styles.gradeColumn]}>
+            <GradeLabel grade={grade} />
+            {onPress && <Icon name="chevron-right" size={20} color="secondaryText" />}
+          </View>
         </View>
-        <View style={[styles.grade, !isLargeText && styles.gradeColumn]}>
-          <GradeLabel grade={grade} />
-          {onPress && <Icon name="chevron-right" size={20} color="secondaryText" />}
-        </View>
-      </View>
-      <ConcentrationGrid concentrations={measurement} />
-    </StaleContent>
-  );
-  return onPress ? (
-    <Touchable label={label} onPress={onPress} style={styles.row}>
-      {content}
-    </Touchable>
-  ) : (
-    <View accessible aria-label={label} style={styles.row}>
-      {content}
-    </View>
+        <ConcentrationGrid concentrations={measurement} />
+      </StaleContent>
+    </LabelledRow>
   );
 }
 

@@ -4,8 +4,10 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { StaleContent } from '@/components/ui/StaleContent';
 import { Text } from '@/components/ui/Text';
+import { useScrollProps } from '@/components/ui/useScrollProps';
 import { POLLUTANTS } from '@/domain/air/grades';
 import { type AirReading, isReadingStale } from '@/domain/air/readings';
+import { useAirRefresh } from '@/hooks/useAirRefresh';
 import { useAirStations } from '@/hooks/useAirStations';
 import { useMessages } from '@/i18n/language';
 import { airMessages } from '@/i18n/messages/air';
@@ -16,7 +18,6 @@ import { OverallGrade, OverallGradePlaceholder } from './OverallGrade';
 import { PlaceholderRows } from './PlaceholderRows';
 import { POLLUTANT_ROW_HEIGHT, PollutantRow } from './PollutantRow';
 import { StationHistory } from './StationHistory';
-import { useAirScrollProps } from './useAirScrollProps';
 
 function StationAddress({ stationName }: { stationName: string }): ReactElement | null {
   const address = useAirStations().data?.find(({ name }) => name === stationName)?.address;
@@ -39,7 +40,7 @@ export function StationDetails({
   now: Date;
 }): ReactElement {
   return (
-    <ScrollView {...useAirScrollProps()}>
+    <ScrollView {...useScrollProps(useAirRefresh())}>
       {reading ? (
         <>
           <StaleContent isStale={isReadingStale(reading.measuredAt, now)}>

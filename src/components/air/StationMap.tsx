@@ -14,14 +14,15 @@ import {
   type StationMarker,
 } from '@/domain/air/mapGeometry';
 import { type AirReading, getPrevailingHour, isReadingStale } from '@/domain/air/readings';
-import { useAirArea } from '@/hooks/useAirArea';
 import { useAirStations } from '@/hooks/useAirStations';
 import { useNow } from '@/hooks/useNow';
-import { formatGrade, formatMeasuredAt, joinLabelParts } from '@/i18n/airFormats';
+import { usePrimaryArea } from '@/hooks/usePrimaryArea';
+import { formatGrade, formatMeasuredAt } from '@/i18n/airFormats';
 import { formatAirName } from '@/i18n/airNames';
 import { useLanguage, useMessages } from '@/i18n/language';
 import { airMessages } from '@/i18n/messages/air';
 import { commonMessages } from '@/i18n/messages/common';
+import { joinPhrases } from '@/i18n/phrases';
 import { useTheme } from '@/theme/theme';
 import { spacing } from '@/theme/tokens';
 
@@ -49,7 +50,7 @@ function groupMarkers(markers: StationMarker[]): MarkerGroup[] {
 /** The map, its legend and the selected station. `readings` is undefined during the first load. */
 export function StationMap({ readings }: { readings: AirReading[] | undefined }): ReactElement {
   const stations = useAirStations();
-  const airArea = useAirArea();
+  const primaryArea = usePrimaryArea();
   const now = useNow();
   const language = useLanguage();
   const messages = useMessages(airMessages);
@@ -72,15 +73,15 @@ export function StationMap({ readings }: { readings: AirReading[] | undefined })
     return <LoadFailure title={messages.mapUnavailable} resource={stations} />;
 
   const selected = markers.find(({ reading }) => reading.stationName === selectedName);
-  const areaPoint = getMapPoint(airArea?.area ?? SEOUL_CITY_HALL);
-  const userPoint = airArea?.isCurrentLocation ? areaPoint : null;
+  const areaPoint = getMapPoint(primaryArea?.area ?? SEOUL_CITY_HALL);
+  const userPoint = primaryArea?.isCurrentLocation ? areaPoint : null;
   const timeText = formatMeasuredAt(hour, now, language);
   const gradeCounts = markerGroups
     .map(({ grade, count }) => `${formatGrade(grade, language)} ${count}`)
     .reverse();
   const selectionText =
     selected &&
-    joinLabelParts([
+    joinPhrases([
       formatAirName(selected.reading.stationName, language),
       formatGrade(selected.grade, language),
     ]);
@@ -100,7 +101,7 @@ export function StationMap({ readings }: { readings: AirReading[] | undefined })
         <View
           accessible
           role="slider"
-          aria-label={joinLabelParts([messages.mapLabel, ...gradeCounts, timeText])}
+          aria-label={joinPhrases([messages.mapLabel, ...gradeCounts, timeText])}
           aria-valuetext={selectionText}
           accessibilityHint={messages.mapStepHint}
           accessibilityActions={STEP_ACTIONS}

@@ -5,7 +5,7 @@ import { useSharedValue } from 'react-native-reanimated';
 import { ZoomView } from '@/components/ui/ZoomView';
 import { findFramePixel } from '@/domain/frameProjection';
 import type { LoadedFrame } from '@/hooks/frameLoading';
-import { useMarkerArea } from '@/hooks/useMarkerArea';
+import { usePrimaryArea } from '@/hooks/usePrimaryArea';
 import { formatAreaName } from '@/i18n/areaNames';
 import { useLanguage, useMessages } from '@/i18n/language';
 import { cloudMessages } from '@/i18n/messages/clouds';
@@ -31,7 +31,7 @@ export function FrameViewer({
 }: FrameViewerProps): ReactElement {
   const language = useLanguage();
   const messages = useMessages(cloudMessages);
-  const area = useMarkerArea();
+  const area = usePrimaryArea()?.area;
   const zoomScale = useSharedValue(1);
 
   const { product, imageSize } = currentFrame;

@@ -3,7 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { useMessages } from '@/i18n/language';
 import { commonMessages } from '@/i18n/messages/common';
-import { MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
+import { joinPhrases } from '@/i18n/phrases';
+import { useTheme } from '@/theme/theme';
+import { MIN_TOUCH_SIZE, spacing, typeScale } from '@/theme/tokens';
 
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -11,7 +13,7 @@ import { navigateBack } from './navigateBack';
 
 interface HeaderProps {
   title: string;
-  /** A small line above the title. */
+  /** A small line above the title, which can use the full width. */
   overline?: string;
   /** The back button by default. A tab passes its own button or null. */
   left?: ReactNode;
@@ -21,51 +23,58 @@ interface HeaderProps {
 }
 
 const MAX_HEADER_SCALE = 1.3;
+/** The overline reaches this far into the buttons' padding. */
+const OVERLINE_OVERLAP = 7;
 
-export function BackButton({ onPress = navigateBack }: { onPress?: () => void }): ReactElement {
+function BackButton(): ReactElement {
   const messages = useMessages(commonMessages);
-  return <IconButton icon="arrow-back-ios-new" size={22} label={messages.back} onPress={onPress} />;
+  return <IconButton icon="arrow-back-ios-new" size={22} label={messages.back} onPress={navigateBack} />;
 }
 
 /** A centred title between icon buttons. A long title first uses the spare width of the narrower side. */
 export function Header(props: HeaderProps): ReactElement {
   const { title, overline, left = <BackButton />, right, rightButtonCount = 1 } = props;
+  const overlineHeight = typeScale.caption.lineHeight * Math.min(useTheme().fontScale, MAX_HEADER_SCALE);
+  const lineProps = { align: 'center', numberOfLines: 1, maxScale: MAX_HEADER_SCALE } as const;
   return (
     <View style={styles.header}>
-      <View style={styles.side}>{left}</View>
-      <View
-        accessible
-        role="heading"
-        aria-label={overline ? `${overline} ${title}` : title}
-        style={styles.titles}
-      >
-        {overline ? (
-          <Text
-            variant="caption"
-            color="secondaryText"
-            numberOfLines={1}
-            ellipsizeMode="head"
-            maxScale={MAX_HEADER_SCALE}
-            style={styles.line}
-          >
-            {overline}
-          </Text>
-        ) : null}
-        <Text variant="title" numberOfLines={1} maxScale={MAX_HEADER_SCALE} style={styles.line}>
-          {title}
+      <View style={[styles.buttons, styles.leftButtons]}>{left}</View>
+      <View accessible role="heading" aria-label={joinPhrases([overline, title], ' ')} style={styles.titles}>
+        <Text variant="caption" color="secondaryText" {...lineProps} style={{ height: overlineHeight }}>
+          {overline}
         </Text>
+        <View style={styles.titleRow}>
+          <View style={styles.spacer} />
+          <Text
+            variant="title"
+            {...lineProps}
+            adjustsFontSizeToFit
+            minimumFontScale={0.7}
+            style={styles.title}
+          >
+            {title}
+          </Text>
+          <View style={[styles.spacer, { minWidth: rightButtonCount * MIN_TOUCH_SIZE }]} />
+        </View>
       </View>
-      <View style={[styles.side, styles.rightSide, { minWidth: rightButtonCount * MIN_TOUCH_SIZE }]}>
-        {right}
-      </View>
+      <View style={[styles.buttons, styles.rightButtons]}>{right}</View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', minHeight: 56, paddingHorizontal: spacing.md },
-  side: { flexGrow: 1, flexBasis: 0, minWidth: MIN_TOUCH_SIZE, flexDirection: 'row' },
-  rightSide: { justifyContent: 'flex-end' },
-  titles: { flexShrink: 1 },
-  line: { textAlign: 'center' },
+  header: { marginHorizontal: spacing.md, paddingTop: spacing.xs },
+  // The titles lie over the buttons' row.
+  titles: { pointerEvents: 'none' },
+  titleRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    height: MIN_TOUCH_SIZE,
+    marginTop: -OVERLINE_OVERLAP,
+  },
+  title: { flexShrink: 1 },
+  spacer: { flexGrow: 1, flexBasis: 0, minWidth: MIN_TOUCH_SIZE },
+  buttons: { position: 'absolute', bottom: 0, flexDirection: 'row' },
+  leftButtons: { left: 0 },
+  rightButtons: { right: 0 },
 });

@@ -13,6 +13,10 @@ interface PlaceholderProps {
 export function Placeholder({ width, height, style }: PlaceholderProps): ReactElement {
   const { colors } = useTheme();
   return (
-    <View aria-hidden style={[{ width, height, backgroundColor: colors.divider, opacity: 0.6 }, style]} />
+    <View
+      aria-hidden
+      testID="placeholder"
+      style={[{ width, height, backgroundColor: colors.divider, opacity: 0.6 }, style]}
+    />
   );
 }

@@ -5,8 +5,8 @@ import { useTheme } from '@/theme/theme';
 import { spacing } from '@/theme/tokens';
 
 import { Icon } from './Icon';
+import { LabelledRow } from './LabelledRow';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
 
 interface SummaryLineProps {
   icon: ReactNode;
@@ -23,22 +23,12 @@ export function SummaryLine({
   children,
 }: PropsWithChildren<SummaryLineProps>): ReactElement {
   const { colors } = useTheme();
-  const style = [styles.line, { borderColor: colors.divider }];
-  const content = (
-    <>
+  return (
+    <LabelledRow label={label} onPress={onPress} style={[styles.line, { borderColor: colors.divider }]}>
       <View style={styles.icon}>{icon}</View>
       <Text style={styles.text}>{children}</Text>
       {onPress && <Icon name="chevron-right" size={20} color="secondaryText" />}
-    </>
-  );
-  return onPress ? (
-    <Touchable label={label} onPress={onPress} style={style}>
-      {content}
-    </Touchable>
-  ) : (
-    <View accessible aria-label={label} style={style}>
-      {content}
-    </View>
+    </LabelledRow>
   );
 }
 

@@ -62,11 +62,13 @@ const styles = StyleSheet.create({
   overlay: { position: 'absolute', inset: 0, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   toast: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.md,
+    justifyContent: 'flex-end',
+    columnGap: spacing.md,
     minHeight: 48,
     marginHorizontal: spacing.margin,
     paddingHorizontal: spacing.lg,
   },
-  text: { flex: 1, paddingVertical: spacing.md },
+  text: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.md },
 });

@@ -1,12 +1,13 @@
 import * as Haptics from 'expo-haptics';
 
-/** A device without a vibration motor rejects, which needs no handling. */
-function ignoreRejection(): void {}
+import { ignoreError } from '@/domain/ignoreError';
+
+// A device without a vibration motor rejects, which needs no handling.
 
 export function playPressHaptic(): void {
-  Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light).catch(ignoreRejection);
+  Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light).catch(ignoreError);
 }
 
 export function playSelectionHaptic(): void {
-  Haptics.selectionAsync().catch(ignoreRejection);
+  Haptics.selectionAsync().catch(ignoreError);
 }

@@ -1,5 +1,5 @@
 import { type ReactElement, useDeferredValue } from 'react';
-import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { DustLine } from '@/components/air/DustLine';
 import { LocationHint } from '@/components/areas/LocationHint';
@@ -14,7 +14,6 @@ import { useCurrentWeather } from '@/hooks/useCurrentWeather';
 import { useDailyForecast } from '@/hooks/useDailyForecast';
 import { useNow } from '@/hooks/useNow';
 import { useWeatherRefresh } from '@/hooks/useWeatherRefresh';
-import { useTheme } from '@/theme/theme';
 import { spacing } from '@/theme/tokens';
 
 import { CurrentConditions } from './CurrentConditions';
@@ -30,13 +29,12 @@ const BANNER_HEIGHT = 32;
 
 /** The scrolling content of one Weather page. */
 export function AreaWeather({ areaKey, area }: { areaKey: AreaKey; area: Area }): ReactElement {
-  const { colors } = useTheme();
-  const scrollProps = useScrollProps();
   const today = getKstDate(useNow());
   const weather = useCurrentWeather(area);
   const { observation, timeline, precipitationTiming } = weather;
   const dailyForecast = useDailyForecast(area, timeline);
-  const { isRefreshing, refresh, retry } = useWeatherRefresh(areaKey, area);
+  const { refresh, retry } = useWeatherRefresh(areaKey, area);
+  const scrollProps = useScrollProps(refresh);
   // The first frame has only the current conditions, so the temperature does not wait for the rest to render.
   const isFirstFrame = useDeferredValue(false, true);
 
@@ -49,13 +47,7 @@ export function AreaWeather({ areaKey, area }: { areaKey: AreaKey; area: Area })
   const isUnavailable = resources.every(({ data, error }) => data === undefined && error !== null);
 
   return (
-    <ScrollView
-      testID={`page-${areaKey}`}
-      {...scrollProps}
-      refreshControl={
-        <RefreshControl refreshing={isRefreshing} onRefresh={refresh} tintColor={colors.text} />
-      }
-    >
+    <ScrollView testID={`page-${areaKey}`} {...scrollProps}>
       <View style={styles.bannerSlot}>
         <WeatherBanner resources={resources} />
       </View>
@@ -103,8 +95,6 @@ const styles = StyleSheet.create({
   bannerSlot: {
     minHeight: BANNER_HEIGHT,
     marginHorizontal: -spacing.margin,
-    marginBottom: -spacing.sm,
-    zIndex: 1,
   },
   lines: { marginVertical: spacing.lg },
   sections: { gap: spacing.section },

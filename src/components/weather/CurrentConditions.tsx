@@ -17,7 +17,9 @@ import { formatTime } from '@/i18n/dates';
 import { useLanguage, useMessages } from '@/i18n/language';
 import { commonMessages } from '@/i18n/messages/common';
 import { weatherMessages } from '@/i18n/messages/weather';
-import { formatHeadline, joinPhrases } from '@/i18n/sentences';
+import { joinPhrases } from '@/i18n/phrases';
+import { formatHeadline } from '@/i18n/sentences';
+import { useTheme } from '@/theme/theme';
 import { spacing, typeScale } from '@/theme/tokens';
 
 import { CurrentTemperature } from './CurrentTemperature';
@@ -32,6 +34,7 @@ interface CurrentConditionsProps {
 /** The top of a page: the temperature, the summary lines and the observed figures. */
 export function CurrentConditions({ area, weather, todayExtremes }: CurrentConditionsProps): ReactElement {
   const now = useNow();
+  const { fontScale } = useTheme();
   const language = useLanguage();
   const messages = useMessages(weatherMessages);
   const common = useMessages(commonMessages);
@@ -46,7 +49,7 @@ export function CurrentConditions({ area, weather, todayExtremes }: CurrentCondi
       feelsLikeC !== null && messages.feelsLike(formatTemperature(feelsLikeC)),
       (minC !== null || maxC !== null) && messages.extremes(formatTemperature(minC), formatTemperature(maxC)),
     ],
-    ' · ',
+    fontScale > 1 ? '\n' : ' · ',
   );
   const formatCaption = weather.isStale ? common.updatedAt : messages.observedAt;
 

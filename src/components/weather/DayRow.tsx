@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { LabelledRow } from '@/components/ui/LabelledRow';
 import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
 import type { AreaKey } from '@/domain/area';
 import type { DayOutlook, ForecastDay } from '@/domain/forecast/days';
 import { formatTemperature, MISSING_VALUE } from '@/domain/temperature';
@@ -12,7 +12,7 @@ import { formatFullDate, formatShortDate, formatToday, formatWeekday } from '@/i
 import { type Language, useLanguage } from '@/i18n/language';
 import { formatPercent } from '@/i18n/measurements';
 import { weatherMessages } from '@/i18n/messages/weather';
-import { joinPhrases } from '@/i18n/sentences';
+import { joinPhrases } from '@/i18n/phrases';
 import { useTheme } from '@/theme/theme';
 import { spacing } from '@/theme/tokens';
 
@@ -70,9 +70,13 @@ interface DayRowProps {
 export function DayRow({ areaKey, day, isToday, children }: PropsWithChildren<DayRowProps>): ReactElement {
   const language = useLanguage();
   const { fontScale } = useTheme();
-  const label = describeDay(day, isToday, language);
-  const content = (
-    <>
+  const openDay = (): void => router.push({ pathname: '/day', params: { areaKey, date: day.date } });
+  return (
+    <LabelledRow
+      label={describeDay(day, isToday, language)}
+      onPress={day.hasHours ? openDay : undefined}
+      style={styles.row}
+    >
       <View style={{ width: DATE_WIDTH * fontScale }}>
         <Text variant="title">{isToday ? formatToday(language) : formatWeekday(day.date, language)}</Text>
         <Text variant="caption" color="secondaryText">
@@ -84,21 +88,7 @@ export function DayRow({ areaKey, day, isToday, children }: PropsWithChildren<Da
         {!day.isWholeDay && <OutlookCell outlook={day.pm} />}
       </View>
       {children}
-    </>
-  );
-
-  return day.hasHours ? (
-    <Touchable
-      label={label}
-      onPress={() => router.push({ pathname: '/day', params: { areaKey, date: day.date } })}
-      style={styles.row}
-    >
-      {content}
-    </Touchable>
-  ) : (
-    <View accessible aria-label={label} style={styles.row}>
-      {content}
-    </View>
+    </LabelledRow>
   );
 }
 

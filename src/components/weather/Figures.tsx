@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Placeholder } from '@/components/ui/Placeholder';
 import { Text } from '@/components/ui/Text';
-import { joinPhrases } from '@/i18n/sentences';
+import { joinPhrases } from '@/i18n/phrases';
 import { useTheme } from '@/theme/theme';
 import { spacing } from '@/theme/tokens';
 

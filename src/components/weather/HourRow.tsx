@@ -13,7 +13,7 @@ import { formatHour } from '@/i18n/dates';
 import { useLanguage, useMessages } from '@/i18n/language';
 import { formatPercent, formatPrecipitation, formatWindDirection } from '@/i18n/measurements';
 import { weatherMessages } from '@/i18n/messages/weather';
-import { joinPhrases } from '@/i18n/sentences';
+import { joinPhrases } from '@/i18n/phrases';
 import { useTheme } from '@/theme/theme';
 import { spacing } from '@/theme/tokens';
 

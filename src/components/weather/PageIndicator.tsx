@@ -51,6 +51,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 7,
     height: 12,
+    marginTop: -4,
     marginBottom: 6,
   },
   dot: { width: 6, height: 6, borderRadius: 3 },

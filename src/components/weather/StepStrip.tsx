@@ -17,7 +17,7 @@ import { formatFullWeekday, formatHour, formatRelativeDay, formatWeekday } from 
 import { type Language, useLanguage } from '@/i18n/language';
 import { formatPercent, formatRainOrSnow } from '@/i18n/measurements';
 import { weatherMessages } from '@/i18n/messages/weather';
-import { joinPhrases } from '@/i18n/sentences';
+import { joinPhrases } from '@/i18n/phrases';
 import { useTheme } from '@/theme/theme';
 import { spacing, typeScale } from '@/theme/tokens';
 

@@ -5,12 +5,13 @@ import { addMilliseconds, getEpochMs, getKstDate, HOUR_MS, type Instant } from '
 import { type Grade, GRADES, type Particulate, PARTICULATES } from './grades';
 import { getAirProvince } from './provinces';
 import { getReadingsExpiry, PUBLICATION_DELAY_MS } from './readings';
+import { dateSchema, instantSchema } from '../timeSchemas';
 
 /** The forecast of one particulate's daily average on one date. */
 const dustForecastSchema = v.object({
-  date: v.string(),
+  date: dateSchema,
   pollutant: v.picklist(PARTICULATES),
-  issuedAt: v.string(),
+  issuedAt: instantSchema,
   gradesByRegion: v.record(v.string(), v.picklist(GRADES)),
 });
 

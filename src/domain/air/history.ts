@@ -1,11 +1,12 @@
 import * as v from 'valibot';
 
 import { addMilliseconds, HOUR_MS } from '../time';
+import { instantSchema } from '../timeSchemas';
 
 const HISTORY_HOUR_COUNT = 24;
 
 const hourlyDustSchema = v.object({
-  measuredAt: v.string(),
+  measuredAt: instantSchema,
   pm10: v.nullable(v.number()),
   pm25: v.nullable(v.number()),
 });

@@ -3,6 +3,7 @@ import * as v from 'valibot';
 import { isMeasurementStale } from '../staleness';
 import { addMilliseconds, floorToKstInterval, HOUR_MS, type Instant, MINUTE_MS } from '../time';
 import { GRADES, type Pollutant, POLLUTANTS } from './grades';
+import { instantSchema } from '../timeSchemas';
 
 const MISSING_REASONS = ['communication', 'calibration', 'maintenance', 'invalidData', 'other'] as const;
 export type MissingReason = (typeof MISSING_REASONS)[number];
@@ -14,7 +15,7 @@ const airReadingSchema = v.object({
   /** AirKorea's short name, such as `서울` or `전남광주`. */
   province: v.string(),
   /** Null while the station reports nothing. */
-  measuredAt: v.nullable(v.string()),
+  measuredAt: v.nullable(instantSchema),
   pm10: concentrationSchema,
   pm25: concentrationSchema,
   o3Ppm: concentrationSchema,

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import { getEpochMs, type Instant, MINUTE_MS } from '../time';
+import { instantSchema } from '../timeSchemas';
 
 /** From the least to the most severe. */
 export const WARNING_LEVELS = ['advisory', 'warning', 'emergency'] as const;
@@ -12,7 +13,7 @@ export const WARNING_REFRESH_INTERVAL_MS = 15 * MINUTE_MS;
 const STALE_AFTER_MS = 60 * MINUTE_MS;
 
 const textSchema = v.pipe(v.string(), v.nonEmpty());
-const optionalInstantSchema = v.nullable(v.pipe(v.string(), v.isoTimestamp()));
+const optionalInstantSchema = v.nullable(instantSchema);
 
 /** `부산`, `경기도(수원, 성남)` or `경기도(수원, 성남 제외)`. */
 const zoneGroupSchema = v.object({

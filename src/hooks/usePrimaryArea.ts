@@ -5,13 +5,13 @@ import { useSelectedPage } from '@/stores/selectedPage';
 
 import { useArea } from './useArea';
 
-export interface AirArea {
+export interface PrimaryArea {
   area: Area;
   isCurrentLocation: boolean;
 }
 
-/** Returns the area that the Air tab is about: the current location, or else the selected or first saved area. */
-export function useAirArea(): AirArea | null {
+/** Returns the area that Air and Clouds are about: the current location, or else the selected or first saved area. */
+export function usePrimaryArea(): PrimaryArea | null {
   const currentArea = useArea(CURRENT_LOCATION);
   const selectedKey = useSelectedPage((state) => state.areaKey);
   const savedAreas = useSavedAreas((state) => state.savedAreas);
