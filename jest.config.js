@@ -16,10 +16,10 @@ const createBrowserProject = (displayName, roots) => ({
   globalTeardown: '<rootDir>/test/utils/stopBrowserTests.js',
 });
 
-const createScreenProject = (platform) => ({
-  displayName: platform,
+const createScreenProject = (displayName, platform, roots) => ({
+  displayName,
   preset: `jest-expo/${platform}`,
-  roots: ['<rootDir>/src', '<rootDir>/test/screens'],
+  roots,
   testMatch: ['**/*.test.tsx'],
   resolver: 'react-native-worklets/jest/resolver.js',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
@@ -35,8 +35,10 @@ module.exports = {
   testTimeout: 180_000, // The first render transforms every route when the cache is cold.
   projects: [
     createNodeProject('unit', ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/scripts']),
-    createScreenProject('ios'),
-    createScreenProject('android'),
+    createScreenProject('ios', 'ios', ['<rootDir>/src', '<rootDir>/test/screens']),
+    createScreenProject('android', 'android', ['<rootDir>/src', '<rootDir>/test/screens']),
+    // No fault handling depends on the platform, so one is enough.
+    createScreenProject('faults', 'ios', ['<rootDir>/test/faults']),
     createNodeProject('contract', ['<rootDir>/test/contract']),
     createBrowserProject('browser', ['<rootDir>/test/browser']),
     // Browser tests that also need the recorded responses.

@@ -4,6 +4,7 @@ import { Dimensions } from 'react-native';
 import { temperatureFontFamilies } from '@/theme/fonts';
 import { palettes } from '@/theme/tokens';
 
+import { ignoreGestureWarnings } from '../utils/ignoreGestureWarnings';
 import {
   advanceTime,
   mockServer,
@@ -13,6 +14,8 @@ import {
   waitForRequests,
 } from '../utils/renderApp';
 import { SEOGYO_DONG, U_DONG } from '../utils/userData';
+
+beforeAll(ignoreGestureWarnings);
 
 /** The pager mounts its second page only after it has been measured. */
 async function layOutPager(pageCount: number): Promise<void> {

@@ -4,6 +4,8 @@ export const SEOGYO_DONG = '1144012000';
 export const SOGONG_DONG = '1114011100';
 export const U_DONG = '2635010500';
 export const AEWOL_EUP = '5011025300';
+/** 충청북도 청주시 상당구 북문로1가, for layouts with long names. */
+export const BUNGMUNNO_1_GA = '4311110200';
 
 export interface UserData {
   areaCodes?: string[];

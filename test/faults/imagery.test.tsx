@@ -1,31 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { MISSING_IMAGE_RESPONSE } from '../../dev/mockServer/imagery';
-import {
-  createGatewayError,
-  createKmaResponse,
-  createServiceError,
-  createTextResponse,
-} from '../../dev/mockServer/responses';
 import { getFrameImages, getFrameTime, openClouds } from '../utils/cloudsScreen';
+import { FAULTS } from '../utils/faults';
 import { createPng } from '../utils/frames';
-import { closeConnection, neverRespond, type OverrideHandler } from '../utils/mockServer';
+import { closeConnection, type OverrideHandler } from '../utils/mockServer';
 import { countRequests, mockServer, setClock } from '../utils/renderApp';
-
-const faults: [string, OverrideHandler][] = [
-  ['a timeout', neverRespond],
-  ['a closed connection', closeConnection],
-  ['status 503', () => createTextResponse(503, 'Service Unavailable')],
-  ['HTML with status 200', () => MISSING_IMAGE_RESPONSE],
-  [
-    'a truncated body',
-    () => createTextResponse(200, '{"response":{"header":{"resultCode":"00"},"body":{"ite'),
-  ],
-  ['the daily quota', ({ params }) => createGatewayError(params, '22')],
-  ['a bad key', ({ params }) => createGatewayError(params, '30')],
-  ['no data', ({ params }) => createServiceError(params, '03')],
-  ['a missing file field', ({ params }) => createKmaResponse(params, [{}])],
-];
 
 /** Three attempts, each for two dates. */
 const MAX_LIST_REQUEST_COUNT = 6;
@@ -40,9 +19,9 @@ describe.each([
     mockServer.setOverride('images', closeConnection);
   }
 
-  test.each(faults)(
-    'with %s and no cache ends in Retry after a bounded number of requests',
-    async (_fault, handler) => {
+  test.each(FAULTS)(
+    'with $name and no cache ends in Retry after a bounded number of requests',
+    async ({ handler }) => {
       applyFault(handler);
 
       await openClouds(product);
@@ -52,7 +31,7 @@ describe.each([
     },
   );
 
-  test.each(faults)('with %s keeps the cached loop under the message', async (_fault, handler) => {
+  test.each(FAULTS)('with $name keeps the cached loop under the message', async ({ handler }) => {
     mockServer.setOverride('images', () => ({
       status: 200,
       contentType: 'image/png',
