@@ -10,6 +10,9 @@ export interface DevServer {
   stop(): Promise<void>;
 }
 
+/** Serves the dev entry minified and without React's development checks. */
+export const PRODUCTION_ARGUMENTS = ['--no-dev', '--minify'];
+
 const START_TIMEOUT_MS = 120_000;
 const POLL_INTERVAL_MS = 500;
 

@@ -46,6 +46,10 @@ export const weatherShots: Shot[] = [
     areaCodes,
     prepare: ({ relaunch }) => relaunch({ params: { scenario: 'offline', clock: '2026-10-13T22:10' } }),
   },
+  {
+    name: 'not-found',
+    path: '/unknown',
+  },
   { name: 'location-pending', params: { location: 'granted', position: 'pending' } },
   { name: 'location-outside', params: { location: 'granted', position: '35.68,139.77' } },
   { name: 'location-off', params: { location: 'granted', position: 'off' } },

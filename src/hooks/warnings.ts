@@ -14,6 +14,7 @@ import {
 import { type Resource, type ResourceState, useResource } from './resource';
 import { useNow } from './useNow';
 
+/** The warnings of the whole country. Every area shares this one resource. */
 const warningStatusResource: Resource<WarningStatus> = {
   name: 'warnings',
   id: 'nationwide',
@@ -21,11 +22,6 @@ const warningStatusResource: Resource<WarningStatus> = {
   fetchData: fetchWarningStatus,
   getExpiry: (_data, fetchedAt) => addMilliseconds(fetchedAt, WARNING_REFRESH_INTERVAL_MS),
 };
-
-/** The warnings of the whole country. Every area shares this one resource. */
-export function useWarningStatus(): ResourceState<WarningStatus> {
-  return useResource(warningStatusResource);
-}
 
 export interface WarningCheck extends ResourceState<WarningStatus> {
   warnings: AreaWarning[];
@@ -38,7 +34,7 @@ export interface WarningCheck extends ResourceState<WarningStatus> {
 
 /** The warnings for `area`, and how far they can be trusted. */
 export function useWarningCheck(area: Area): WarningCheck {
-  const state = useWarningStatus();
+  const state = useResource(warningStatusResource);
   const { data, error, fetchedAt } = state;
   const now = useNow();
   const warnings = useMemo(() => (data ? findAreaWarnings(data, area) : []), [data, area]);

@@ -3,7 +3,7 @@ import { SECOND_MS } from '@/domain/time';
 
 export const DOWNLOAD_TIMEOUT_MS = 15 * SECOND_MS;
 /** A satellite frame is about 0.45 MB. */
-export const MAX_FRAME_BYTES = 2_000_000;
+const MAX_FRAME_BYTES = 2_000_000;
 /** With the downloads in progress, the directory stays under 30 MB. */
 export const MAX_CACHE_BYTES = 24_000_000;
 

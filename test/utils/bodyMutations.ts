@@ -58,7 +58,7 @@ const mutations: fc.Arbitrary<(body: string) => string> = fc
  * Generates copies of `validBody`, compact JSON or XML, with one to three mutations: a replaced value or column,
  * a removed field, a removed or repeated row, a truncation, or inserted text.
  */
-export function generateMutatedBodies(validBody: string): fc.Arbitrary<string> {
+function generateMutatedBodies(validBody: string): fc.Arbitrary<string> {
   return fc
     .array(mutations, { minLength: 1, maxLength: 3 })
     .map((steps) => steps.reduce((body, mutate) => mutate(body), validBody));

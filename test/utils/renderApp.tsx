@@ -76,6 +76,7 @@ export async function renderApp(options: RenderAppOptions = {}): Promise<Rendere
   const runtime = createRuntime(services);
   const { unmount } = renderRouter('./src/app', {
     initialUrl: options.path ?? '/',
+    unstable_validateStringsRenderedWithinText: true,
     wrapper: ({ children }) => <RuntimeContext value={runtime}>{children}</RuntimeContext>,
   });
   runningApp = { services, runtime, unmount };

@@ -31,7 +31,7 @@ const STATION_COUNTS: Record<string, number> = {
   제주: 14,
 };
 
-export const URBAN_NETWORK = '도시대기';
+const URBAN_NETWORK = '도시대기';
 export const ROADSIDE_NETWORK = '도로변대기';
 export const BACKGROUND_NETWORK = '국가배경농도(도서)';
 const ISLAND_NEIGHBOURHOODS = ['백령면', '흑산면'];

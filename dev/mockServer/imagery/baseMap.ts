@@ -1,7 +1,6 @@
 import { type FrameProjection, type Pixel, projectToPixel } from '@/domain/frameProjection';
 import { getProvinceOutlines } from '@/domain/provinceOutlines';
 
-export const SEA = 0;
 export const LAND = 1;
 export const GRATICULE = 2;
 export const OUTLINE = 3;

@@ -40,7 +40,6 @@ export function ReadingSummary({ title, measurement, now, onPress }: ReadingSumm
   ]);
   return (
     <LabelledRow label={label} onPress={onPress} style={styles.row}>
-      {' '}
       <StaleContent isStale={isReadingStale(measuredAt, now)}>
         <View style={[styles.heading, isLargeText && styles.stackedHeading]}>
           <View style={styles.titles}>
