@@ -21,6 +21,18 @@ const FORMER_AND_INFORMAL_NAMES = [
   '광안리',
   '오산동',
   '금수면',
+  '건대',
+  '강남역',
+  '가로수길',
+  '흑산도',
+  '백령도',
+  '연평도',
+  '영흥도',
+  '대부도',
+  '안면도',
+  '추자도',
+  '남이섬',
+  '정동진',
 ];
 
 function readAdministrativeAreas(): AdministrativeArea[] {

@@ -1,6 +1,7 @@
 import { getDistrictAreas, getDistricts, getProvinces } from '../catalogue';
 import { divisionAliases } from './divisionAliases';
 import { neighbourhoodAliases } from './neighbourhoodAliases';
+import { romanisedAliases } from './romanisedAliases';
 
 test('every division alias has a code of the catalogue', () => {
   const codes = getProvinces().flatMap(({ code }) => [
@@ -18,4 +19,9 @@ test('every neighbourhood alias names areas of its district', () => {
       .filter((name) => !legalNames.includes(name));
   });
   expect(unknownNames).toEqual([]);
+});
+
+test('every romanised alias belongs to a neighbourhood alias', () => {
+  const aliases = Object.values(neighbourhoodAliases).flatMap(Object.keys);
+  expect(aliases).toEqual(expect.arrayContaining(Object.keys(romanisedAliases)));
 });

@@ -19,3 +19,7 @@ test('an area found by an alias reports that alias', () => {
 test('an area found by its own name reports no alias', () => {
   expect(findMatchingAlias(searchAreas('관악 봉천')[0]!, 'ㅂ')).toBeNull();
 });
+
+test('an area found by a romanised alias reports it romanised', () => {
+  expect(findMatchingAlias(searchAreas('wirye')[0]!, 'wirye')).toBe('Wirye-dong');
+});

@@ -1,8 +1,9 @@
 import type { Area } from '../area';
-import { getDistrictCode } from '../catalogue';
+import { getDistrictCode, getEnglishNames } from '../catalogue';
 import { compilePrefixPattern } from './hangul';
 import { neighbourhoodAliases } from './neighbourhoodAliases';
 import { detachLastConsonant, splitWords, toSearchKey } from './queryText';
+import { romanisedAliases } from './romanisedAliases';
 
 /** Returns how many leading characters of the displayed `name` match `query`. */
 export function getMatchLength(name: string, query: string): number {
@@ -18,10 +19,10 @@ export function getMatchLength(name: string, query: string): number {
 
 /** Returns the alias of `area` that explains why `query` found it, such as 위례동 for 장지동, or null. */
 export function findMatchingAlias(area: Area, query: string): string | null {
-  if (getMatchLength(area.neighbourhood, query) > 0) return null;
-  const aliases = Object.entries(neighbourhoodAliases[getDistrictCode(area.code)] ?? {});
-  const match = aliases.find(
-    ([alias, names]) => names.split(' ').includes(area.neighbourhood) && getMatchLength(alias, query) > 0,
-  );
-  return match?.[0] ?? null;
+  const isMatch = (name: string): boolean => getMatchLength(name, query) > 0;
+  if ([area.neighbourhood, getEnglishNames(area).neighbourhood].some(isMatch)) return null;
+  const aliases = Object.entries(neighbourhoodAliases[getDistrictCode(area.code)] ?? {})
+    .filter(([, names]) => names.split(' ').includes(area.neighbourhood))
+    .flatMap(([alias]) => [alias, romanisedAliases[alias] ?? alias]);
+  return aliases.find(isMatch) ?? null;
 }

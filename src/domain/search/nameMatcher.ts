@@ -3,19 +3,21 @@ import { compilePrefixPattern } from './hangul';
 /** The kinds of match, best first. */
 export const matchRanks = {
   exactName: 0,
-  /** 서교 for 서교동, or 성수2가1동 for 성수동2가. */
-  sameStemAndNumber: 1,
-  /** 역삼1동 for 역삼동, or 성수동 for 성수동2가. */
-  sameStem: 2,
+  /** The name starts with that of its own province or district: 양평 for 양평읍 in 양평군. */
+  namedAfterDivision: 1,
   /** The query names only a province or a district. */
-  exactDivision: 3,
-  prefix: 4,
+  exactDivision: 2,
+  /** 서교 for 서교동, or 성수2가1동 for 성수동2가. */
+  sameStemAndNumber: 3,
+  /** 역삼1동 for 역삼동, or 당산동 for 당산동2가. */
+  sameStem: 4,
+  prefix: 5,
   /** Initial consonants or an unfinished syllable account for the whole name: ㅅㄱㄷ for 서교동. */
-  partialName: 5,
-  partialPrefix: 6,
-  partialDivision: 7,
+  partialName: 6,
+  partialPrefix: 7,
+  partialDivision: 8,
   /** 대신동 for 동대신동1가. */
-  substring: 8,
+  substring: 9,
 } as const;
 
 export interface NameMatcher {

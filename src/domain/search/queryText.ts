@@ -1,3 +1,5 @@
+import { removeLastCharacter } from 'es-hangul';
+
 import { detachFinalConsonant, normaliseHangul } from './hangul';
 
 /** The longest full name has about 50 letters, and 9 words when its hyphens are typed as spaces. */
@@ -18,6 +20,13 @@ export function splitWords(query: string): string[] {
 export function detachLastConsonant(words: string[]): string[] | null {
   const lastWord = detachFinalConsonant(words.at(-1) ?? '');
   return lastWord === null ? null : [...words.slice(0, -1), lastWord];
+}
+
+/** Returns `words` without their last jamo (강ㄴ for 강니, 강나 for 강낭), or no words if they do not end in Hangul. */
+export function removeLastJamo(words: string[]): string[] {
+  const lastWord = words.at(-1) ?? '';
+  if (!/[ㄱ-ㅎ가-힣]$/.test(lastWord)) return [];
+  return [...words.slice(0, -1), removeLastCharacter(lastWord)].filter(Boolean);
 }
 
 /** Returns a catalogue name in the form that terms are compared with: `Jongno 1-ga` gives `jongno1ga`. */

@@ -100,6 +100,10 @@ describe('several words', () => {
     ['전라북도', '전북특별자치도'],
     ['전라남도', '전남광주통합특별시'],
     ['제주도', '제주특별자치도'],
+    ['전라도', '전북특별자치도'],
+    ['경상도', '경상남도'],
+    ['Seoul-si', '서울특별시'],
+    ['Busan-si', '부산광역시'],
   ])('%s finds the areas of %s', (query, province) => {
     const expected = getAllAreas().filter((area) => area.province === province);
     expect(searchAreas(query)).toEqual(expect.arrayContaining(expected));
@@ -115,7 +119,7 @@ describe('several words', () => {
   });
 });
 
-describe('administrative names', () => {
+describe('administrative and informal names', () => {
   test.each([
     ['역삼1동', '강남구 역삼동'],
     ['역삼제1동', '강남구 역삼동'],
@@ -129,6 +133,13 @@ describe('administrative names', () => {
     ['낙성대동', '관악구 봉천동'],
     ['영등포 여의동', '영등포구 여의도동'],
     ['Yeoksam 1-dong', '강남구 역삼동'],
+    ['강화도', '강화군 강화읍'],
+    ['거제도', '거제시 능포동'],
+    ['안면도', '태안군 안면읍'],
+    ['백령도', '옹진군 백령면'],
+    ['건대', '광진구 화양동'],
+    ['Hongdae', '마포구 서교동'],
+    ['Wirye', '송파구 장지동'],
   ])('%s finds %s first', (query, expected) => {
     expect(searchNames(query)[0]).toBe(expected);
   });
@@ -179,8 +190,35 @@ describe('ranking', () => {
     expect(names.slice(0, 3)).toEqual(['은평구 신사동', '강남구 신사동', '관악구 신림동']);
   });
 
-  test('a stem finds the plain name before the numbered ones', () => {
-    expect(searchAreas('jungang')[0]?.neighbourhood).toBe('중앙동');
+  test('a stem finds the plain name before the numbered ones of its district', () => {
+    expect(searchNames('dangsan')[0]).toBe('영등포구 당산동');
+  });
+
+  test.each([
+    ['강남', '강남구'],
+    ['여수', '여수시'],
+    ['수지', '용인시 수지구'],
+    ['동구', '동구'],
+    ['Daegu', '중구'],
+  ])('the division %s comes before same-stem names and aliases elsewhere', (query, expectedDistrict) => {
+    expect(searchAreas(query)[0]?.district).toBe(expectedDistrict);
+  });
+
+  test.each([
+    ['양평', '양평군 양평읍'],
+    ['마포', '마포구 마포동'],
+    ['세종', '세종동'],
+  ])('the area named after the division %s comes first', (query, expected) => {
+    expect(searchNames(query)[0]).toBe(expected);
+  });
+
+  test.each([
+    ['성수', '성동구 성수동1가'],
+    ['Seongsu', '성동구 성수동1가'],
+    ['명동', '중구 명동1가'],
+    ['Myeongdong', '중구 명동1가'],
+  ])('a street number does not lower the rank for %s', (query, expected) => {
+    expect(searchNames(query)[0]).toBe(expected);
   });
 
   test('a district comes before neighbourhoods that only start like it', () => {

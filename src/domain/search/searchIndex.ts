@@ -3,6 +3,7 @@ import { type Division, getDistrictAreas, getDistricts, getEnglishNames, getProv
 import { divisionAliases } from './divisionAliases';
 import { neighbourhoodAliases } from './neighbourhoodAliases';
 import { toSearchKey } from './queryText';
+import { romanisedAliases } from './romanisedAliases';
 
 export interface NameEntry {
   key: string;
@@ -33,6 +34,7 @@ export interface SearchIndex {
 
 /** A one-syllable stem, as in 중구, is not a name. */
 const DIVISION_STEM_PATTERN = /^(..+?)(?:통합특별시|특별자치[시도]|특별시|광역시|[도시군구])$/;
+const STREET_NUMBER_PATTERN = /\d(?:가|ga)$/;
 
 let searchIndex: SearchIndex | undefined;
 
@@ -47,8 +49,22 @@ function getDivisionKeys({ code, name, englishName }: Division): string[] {
   return [...names, ...(divisionAliases[code] ?? [])].filter(Boolean).map(toSearchKey);
 }
 
-function createNameList(entries: NameEntry[]): NameList {
+/** Returns a 명동 entry for each of 명동1가 and 명동2가, unless the district has an area of that very name. */
+function createUnnumberedEntries(legalNames: NameEntry[]): NameEntry[] {
+  return legalNames
+    .filter(({ key }) => STREET_NUMBER_PATTERN.test(key))
+    .map((entry) => ({ ...entry, key: entry.key.replace(STREET_NUMBER_PATTERN, '') }))
+    .filter((entry) => !legalNames.some(({ key }) => key === entry.key));
+}
+
+function createNameList(legalNames: NameEntry[], aliases: NameEntry[]): NameList {
+  const entries = [...legalNames, ...createUnnumberedEntries(legalNames), ...aliases];
   return { entries, keyLines: entries.map(({ key }) => key).join('\n') };
+}
+
+function romaniseAlias(entry: NameEntry): NameEntry[] {
+  const name = romanisedAliases[entry.key];
+  return name ? [{ ...entry, key: toSearchKey(name) }] : [];
 }
 
 function indexDistrict(districtCode: string, firstAreaIndex: number): IndexedDistrict {
@@ -64,8 +80,11 @@ function indexDistrict(districtCode: string, firstAreaIndex: number): IndexedDis
       .map(({ areaIndex }) => ({ key: alias, areaIndex, isAlias: true }));
   });
   return {
-    koreanNames: createNameList([...legalNames, ...aliases]),
-    romanisedNames: createNameList(createEntries((area) => toSearchKey(getEnglishNames(area).neighbourhood))),
+    koreanNames: createNameList(legalNames, aliases),
+    romanisedNames: createNameList(
+      createEntries((area) => toSearchKey(getEnglishNames(area).neighbourhood)),
+      aliases.flatMap(romaniseAlias),
+    ),
   };
 }
 

@@ -3,10 +3,10 @@ import Fuse from 'fuse.js';
 
 import type { Area } from '../area';
 import { isRomanised, splitWords } from './queryText';
-import { searchAreas } from './searchAreas';
+import { searchWords } from './searchAreas';
 import { loadSearchIndex } from './searchIndex';
 
-const MAX_WORD_COUNT = 4;
+const MAX_CORRECTED_WORD_COUNT = 4;
 const MAX_CORRECTION_COUNT = 6;
 const FUSE_THRESHOLD = 0.3;
 
@@ -45,15 +45,38 @@ function convertKeyboardLayout(text: string): string {
   }
 }
 
-/** Returns the areas that `query` would find without a typo in one word, or with the keyboard set to Korean. */
-export function searchSimilarAreas(query: string): Area[] {
-  const words = splitWords(query);
-  if (words.length === 0 || words.length > MAX_WORD_COUNT) return [];
-
-  const correctedQueries = words.flatMap((word, wordIndex) =>
-    findCorrections(word).map((correction) =>
-      words.map((original, index) => (index === wordIndex ? correction : original)).join(' '),
+/** Returns the results of `words` with one word at a time replaced by a similar name. */
+function searchCorrectedWords(words: string[]): Area[] {
+  if (words.length > MAX_CORRECTED_WORD_COUNT) return [];
+  return words.flatMap((word, wordIndex) =>
+    findCorrections(word).flatMap((correction) =>
+      searchWords(words.map((original, index) => (index === wordIndex ? correction : original))),
     ),
   );
-  return [...new Set([convertKeyboardLayout(words.join(' ')), ...correctedQueries].flatMap(searchAreas))];
+}
+
+/** Returns the results of the most leading words that have any: 양서면 for 양평군 양서면 양수리. */
+function searchLeadingWords(words: string[]): Area[] {
+  for (let wordCount = words.length - 1; wordCount > 0; wordCount--) {
+    const areas = searchWords(words.slice(0, wordCount));
+    if (areas.length > 0) return areas;
+  }
+  return [];
+}
+
+/**
+ * Returns the areas that `query` would find with the keyboard set to Korean or without a typo in one word.
+ * If there are none, it ignores trailing words, such as the street and number of an address.
+ */
+export function searchSimilarAreas(query: string): Area[] {
+  const words = splitWords(query);
+  if (words.length === 0) return [];
+
+  // A capital letter is Shift in Tkdansehd (쌍문동), but not in Tjryehd (서교동).
+  const convertedQueries = [query, query.toLowerCase()].map(convertKeyboardLayout);
+  const areas = new Set([
+    ...convertedQueries.map(splitWords).flatMap(searchWords),
+    ...searchCorrectedWords(words),
+  ]);
+  return areas.size > 0 ? [...areas] : searchLeadingWords(words);
 }
