@@ -114,7 +114,7 @@ describe('expo prebuild', () => {
       assert.deepEqual(usageKeys, ['NSLocationWhenInUseUsageDescription']);
     });
 
-    test('has the background modes of the badge task and no others', () => {
+    test('has the processing mode of the badge task, the fetch mode that expo-task-manager adds, and no others', () => {
       const { UIBackgroundModes, BGTaskSchedulerPermittedIdentifiers } = readInfoPlist();
       assert.deepEqual(UIBackgroundModes, ['fetch', 'processing']);
       assert.deepEqual(BGTaskSchedulerPermittedIdentifiers, ['com.expo.modules.backgroundtask.processing']);
