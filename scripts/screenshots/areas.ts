@@ -39,8 +39,13 @@ export const areasShots: Shot[] = [
     path: '/search',
     prepare: typeQuery({ ko: '중앙ㄷ', en: 'jungang' }),
   },
-  { name: 'search-alias', path: '/search', prepare: typeQuery({ ko: '위례', en: '위례' }) },
+  { name: 'search-alias', path: '/search', prepare: typeQuery({ ko: '위례', en: 'wirye' }) },
   { name: 'search-similar', path: '/search', prepare: typeQuery({ ko: '서고동', en: 'seogyp' }) },
+  {
+    name: 'search-address',
+    path: '/search',
+    prepare: typeQuery({ ko: '양평군 양서면 양수리', en: 'changwon 12' }),
+  },
   { name: 'search-no-match', path: '/search', prepare: typeQuery({ ko: '뉴욕', en: 'tokyo' }) },
   { name: 'search-duplicate', path: '/search', areaCodes: THREE_AREAS, prepare: pressSeogyoDong },
   { name: 'search-limit', path: '/search', areaCodes: TWENTY_AREAS, prepare: pressSeogyoDong },
@@ -48,7 +53,7 @@ export const areasShots: Shot[] = [
   { name: 'browse-neighbourhoods', path: '/browse?code=48125', areaCodes: TWENTY_AREAS },
   {
     name: 'manage-loaded',
-    params: { location: 'granted' },
+    params: { location: 'granted', notifications: 'granted' },
     areaCodes: THREE_AREAS,
     settings: { badgeEnabled: true, badgeSource: SEOGYO_DONG },
     prepare: ({ relaunch }) => relaunch({ path: '/areas' }),

@@ -31,6 +31,13 @@ export const settingsShots: Shot[] = [
     params: { notifications: 'granted', location: 'denied' },
     settings: { badgeEnabled: true, tempFont: 'thin' },
   },
+  {
+    name: 'badge-below-zero',
+    path: '/settings',
+    areaCodes,
+    params: { notifications: 'granted', scenario: 'coldWave' },
+    settings: { badgeEnabled: true, badgeSource: SEOGYO_DONG },
+  },
   { name: 'badge-denied', path: '/settings', params: { notifications: 'denied' } },
   {
     name: 'badge-unsupported',

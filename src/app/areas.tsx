@@ -9,6 +9,7 @@ import { Screen } from '@/components/ui/Screen';
 import { STATUS_ICON_SIZE, StatusMessage } from '@/components/ui/StatusMessage';
 import { useMessages } from '@/i18n/language';
 import { areaMessages } from '@/i18n/messages/areas';
+import { weatherMessages } from '@/i18n/messages/weather';
 import { useSavedAreas } from '@/stores/savedAreas';
 
 export { ErrorBoundary } from '@/components/ui/ErrorBoundary';
@@ -19,12 +20,13 @@ function openAreaSearch(): void {
 
 export default function ManageAreasScreen(): ReactElement {
   const messages = useMessages(areaMessages);
+  const addAreaLabel = useMessages(weatherMessages).addArea;
   const savedAreas = useSavedAreas((state) => state.savedAreas);
   return (
     <Screen>
       <Header
         title={messages.manageAreas}
-        right={<IconButton icon="add" label={messages.addArea} onPress={openAreaSearch} />}
+        right={<IconButton icon="add" label={addAreaLabel} onPress={openAreaSearch} />}
       />
       {savedAreas.length > 0 ? (
         <SavedAreaList savedAreas={savedAreas} />
@@ -33,7 +35,7 @@ export default function ManageAreasScreen(): ReactElement {
           icon={<Icon name="location-on" size={STATUS_ICON_SIZE} color="inactiveIcon" />}
           title={messages.noSavedAreas}
           hint={messages.noSavedAreasHint}
-          action={{ label: messages.addArea, onPress: openAreaSearch }}
+          action={{ label: addAreaLabel, onPress: openAreaSearch }}
         />
       )}
     </Screen>

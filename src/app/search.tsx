@@ -8,12 +8,12 @@ import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { loadSearchIndex } from '@/domain/search/searchIndex';
 import { useMessages } from '@/i18n/language';
-import { areaMessages } from '@/i18n/messages/areas';
+import { weatherMessages } from '@/i18n/messages/weather';
 
 export { ErrorBoundary } from '@/components/ui/ErrorBoundary';
 
 export default function AreaSearchScreen(): ReactElement {
-  const messages = useMessages(areaMessages);
+  const messages = useMessages(weatherMessages);
   const fieldRef = useRef<TextInput>(null);
   const [query, setQuery] = useState('');
 

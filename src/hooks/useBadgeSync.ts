@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 
 import { ignoreError } from '@/domain/ignoreError';
-import { useBadgePermission } from '@/stores/badge';
+import { useBadgePermission, useBadgeState } from '@/stores/badge';
 import { useSettings } from '@/stores/settings';
 import { getBadgeResource, updateBadge } from '@/tasks/updateBadge';
 
@@ -30,6 +30,8 @@ export function useBadgeSync(): void {
   const negativeBadge = useSettings((settings) => settings.negativeBadge);
   const sourceArea = useArea(useSettings((settings) => settings.badgeSource));
   const isPermitted = useBadgePermission((state) => state.permission === 'granted');
+  const isLauncherSupported = useBadgeState((state) => state.isLauncherSupported);
+  const isTaskNeeded = badgeEnabled && isLauncherSupported;
   // Returning reads the permission again. Leaving is when the icon comes into view.
   const isAppActive = useIsAppActive();
 
@@ -42,6 +44,6 @@ export function useBadgeSync(): void {
 
   useEffect(() => {
     const { backgroundTask } = runtime.services;
-    (badgeEnabled ? backgroundTask.registerTask() : backgroundTask.unregisterTask()).catch(ignoreError);
-  }, [runtime, badgeEnabled]);
+    (isTaskNeeded ? backgroundTask.registerTask() : backgroundTask.unregisterTask()).catch(ignoreError);
+  }, [runtime, isTaskNeeded]);
 }

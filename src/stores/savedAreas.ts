@@ -69,7 +69,9 @@ export function deleteSavedArea(savedArea: SavedArea): () => SaveResult {
 
   return () => {
     const result = insertSavedArea(savedArea);
-    if (wasBadgeSource && result !== 'full') updateSettings({ badgeSource: savedArea.areaCode });
+    const isBadgeSourceUnchanged = useSettings.getState().badgeSource === CURRENT_LOCATION;
+    if (wasBadgeSource && isBadgeSourceUnchanged && result !== 'full')
+      updateSettings({ badgeSource: savedArea.areaCode });
     return result;
   };
 }

@@ -40,7 +40,21 @@ describe('searching', () => {
     await search('마포 서교');
 
     expect(screen.getByText('Seogyo-dong')).toBeVisible();
-    expect(screen.getByText('Seoul › Mapo-gu')).toBeVisible();
+    expect(screen.getByText(/^Seoul › Mapo-.?gu$/)).toBeVisible();
+  });
+
+  test('a word joiner keeps a district name from wrapping at its hyphen', async () => {
+    await search('마포 서교');
+
+    expect(screen.getByText(/Mapo-\u2060gu/)).toBeVisible();
+  });
+
+  test('the previous results stay until the similar names are found', async () => {
+    await search('서교동');
+
+    fireEvent.changeText(getField(), '서교동 날씨');
+
+    expect(screen.getByRole('button', { name: SEOGYO_RESULT })).toBeVisible();
   });
 
   test('results follow each state of a syllable without a delay', async () => {
@@ -86,6 +100,7 @@ describe('searching', () => {
   test('no match offers browsing', async () => {
     await search('뉴욕');
     expect(await screen.findByText('No matching area')).toBeVisible();
+    expect(screen.getByText(/dong, eup or myeon/)).toBeVisible();
 
     await pressControl('Browse by region');
 

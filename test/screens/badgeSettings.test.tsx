@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import type { Settings } from '@/domain/settings';
 
@@ -6,6 +7,7 @@ import type { FakeServices } from '../../dev/fakes/fakeServices';
 import { getShownBadge, OBSERVATION_OPERATION, setObservedTemperature } from '../utils/badge';
 import { closeConnection, neverRespond } from '../utils/mockServer';
 import {
+  advanceTime,
   mockServer,
   pressControl,
   renderApp,
@@ -112,6 +114,44 @@ test('a launcher without badge support disables the toggle with an explanation',
   expect(await screen.findByText(/cannot show a number on app icons/)).toBeVisible();
   expect(getToggle()).toBeDisabled();
 });
+
+test('a launcher without badge support unregisters the task', async () => {
+  const services = await openSettings(
+    { permission: 'granted', isLauncherSupported: false },
+    { badgeEnabled: true },
+  );
+
+  await screen.findByText(/cannot show a number on app icons/);
+
+  await waitFor(() => expect(services.backgroundTask.isRegistered).toBe(false));
+});
+
+test('the explanation of a refused prompt is announced', async () => {
+  await openSettings({ permission: 'undetermined', promptResult: 'denied' });
+
+  await pressControl(TOGGLE_NAME, 'switch');
+  await advanceTime(1000);
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    expect.stringMatching(/Allow notifications and badges/),
+  );
+});
+
+test.each([
+  [-4.2, 'hide', /hidden while it is below zero/],
+  [-0.3, 'hide', /cannot show 0°/],
+  [0.3, 'absolute', /cannot show 0°/],
+  [-4.2, 'absolute', /Your phone decides/],
+] as const)(
+  'at %p °C with the negative display "%s" the note matches %p',
+  async (tempC, negativeBadge, expected) => {
+    setObservedTemperature(tempC);
+
+    await openSettingsWithBadge({ negativeBadge });
+
+    expect(await screen.findByText(expected)).toBeVisible();
+  },
+);
 
 test('the badge returns when the user changes to a launcher that supports it', async () => {
   const services = await openSettings(

@@ -1,6 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { getAreaByCode } from '@/domain/catalogue';
+import { areaMessages } from '@/i18n/messages/areas';
 import { selectPage } from '@/stores/selectedPage';
 import { useSettings } from '@/stores/settings';
 
@@ -142,7 +144,64 @@ describe('accessibility actions', () => {
   });
 });
 
+describe('the Undo toast', () => {
+  test('its announcement names the button', async () => {
+    await openManageAreas();
+
+    await runRowAction('U-dong', 'delete');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      expect.stringMatching(/^Deleted U-dong\s+The Undo button/),
+    );
+  });
+
+  test.each([
+    ['is gone without', false],
+    ['remains with', true],
+  ])('after 30 seconds it %s a screen reader', async (_name, isScreenReaderEnabled) => {
+    await openManageAreas();
+    jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockResolvedValueOnce(isScreenReaderEnabled);
+    await runRowAction('U-dong', 'delete');
+
+    await advanceTime(30_000);
+
+    expect(screen.queryByText('Undo') !== null).toBe(isScreenReaderEnabled);
+  });
+
+  test.each([
+    ['서교동', '서교동을 삭제했어요'],
+    ['종로1가', '종로1가를 삭제했어요'],
+  ])('its Korean message has the object particle of %s', (name, expected) => {
+    expect(areaMessages.ko.deleted(name)).toBe(expected);
+  });
+});
+
 describe('the badge source', () => {
+  const settings = { badgeEnabled: true, badgeSource: U_DONG };
+
+  test('its row says that it is on the badge', async () => {
+    await openManageAreas({ settings, badge: { permission: 'granted' } });
+
+    expect(getRow('U-dong')).toHaveTextContent(/On the badge/);
+  });
+
+  test('its row does not say so while the permission is denied', async () => {
+    await openManageAreas({ settings, badge: { permission: 'denied' } });
+
+    expect(screen.queryByText('On the badge')).toBeNull();
+    expect(screen.getByText(/The badge is turned off/)).toBeVisible();
+  });
+
+  test('Undo keeps a source that was chosen after the deletion', async () => {
+    await openManageAreas({ settings: { badgeSource: U_DONG } });
+    await runRowAction('U-dong', 'delete');
+    await runRowAction('Aewol-eup', 'showOnBadge');
+
+    await pressControl('Undo');
+
+    expect(useSettings.getState().badgeSource).toBe(AEWOL_EUP);
+  });
+
   test.each([
     ['Aewol-eup', AEWOL_EUP],
     ['Current location', 'current'],

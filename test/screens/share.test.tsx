@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
-import { Keyboard } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 
 import type { FakeShareService } from '../../dev/fakes/fakeShareService';
 import { setObservedTemperature } from '../utils/badge';
@@ -183,6 +183,17 @@ test('over-long text says how much will be left out', async () => {
 
   expect(screen.getByText('283 / 280')).toBeVisible();
   expect(screen.getByText('The last 3 characters will be left out.')).toBeVisible();
+});
+
+test('the notice about over-long text is announced', async () => {
+  await openShareSheet();
+
+  fireEvent.changeText(getInput(), 'a'.repeat(281));
+  await advanceTime(1000);
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    'The last character will be left out.',
+  );
 });
 
 test('over-long text is posted as its first 280 characters', async () => {

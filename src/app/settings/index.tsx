@@ -7,6 +7,7 @@ import { SettingRow } from '@/components/settings/SettingRow';
 import { SettingsPage } from '@/components/settings/SettingsPage';
 import { MISSING_VALUE } from '@/domain/temperature';
 import { useMessages } from '@/i18n/language';
+import { areaMessages } from '@/i18n/messages/areas';
 import { settingsMessages } from '@/i18n/messages/settings';
 import { useSavedAreas } from '@/stores/savedAreas';
 import { useSettings } from '@/stores/settings';
@@ -15,12 +16,13 @@ export { ErrorBoundary } from '@/components/ui/ErrorBoundary';
 
 export default function SettingsScreen(): ReactElement {
   const messages = useMessages(settingsMessages);
+  const manageAreasLabel = useMessages(areaMessages).manageAreas;
   const { theme, language } = useSettings();
   const areaCount = useSavedAreas((state) => state.savedAreas.length);
   return (
     <SettingsPage title={messages.title}>
       <SettingRow
-        label={messages.manageAreas}
+        label={manageAreasLabel}
         value={areaCount > 0 ? messages.areaCount(areaCount) : messages.noAreas}
         href="/areas"
       />

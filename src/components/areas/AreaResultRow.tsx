@@ -10,15 +10,21 @@ import { useAddArea } from '@/hooks/areaActions';
 import { formatParentNames, getAreaNames } from '@/i18n/areaNames';
 import { useLanguage, useMessages } from '@/i18n/language';
 import { areaMessages } from '@/i18n/messages/areas';
+import { joinPhrases } from '@/i18n/phrases';
 import { useSavedAreas } from '@/stores/savedAreas';
 import { spacing } from '@/theme/tokens';
-
-import { joinSpokenParts } from './spokenText';
 
 interface AreaResultRowProps {
   area: Area;
   /** Its match is underlined. A browsed row has no query, and leaves the parent names to the header. */
   query?: string;
+}
+
+const WORD_JOINER = '\u2060';
+
+/** Keeps Sujeong-gu on one line. The fonts need no glyph for a word joiner, unlike a non-breaking hyphen. */
+function preventHyphenBreaks(text: string): string {
+  return text.replaceAll('-', `-${WORD_JOINER}`);
 }
 
 /** An area in the search results or in the list of its district. Pressing it saves the area. */
@@ -36,7 +42,12 @@ export const AreaResultRow = memo(function AreaResultRow({
 
   return (
     <Touchable
-      label={joinSpokenParts([neighbourhood, alias, `${province} ${district}`, isSaved && messages.saved])}
+      label={joinPhrases([
+        neighbourhood,
+        alias,
+        joinPhrases([province, district], ' '),
+        isSaved && messages.saved,
+      ])}
       onPress={() => addArea(area.code)}
       style={styles.row}
     >
@@ -54,7 +65,7 @@ export const AreaResultRow = memo(function AreaResultRow({
         </View>
         {query !== '' && (
           <Text variant="secondary" color="secondaryText">
-            {formatParentNames(area, language)}
+            {preventHyphenBreaks(formatParentNames(area, language))}
           </Text>
         )}
       </View>

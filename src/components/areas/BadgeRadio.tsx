@@ -6,9 +6,8 @@ import { Touchable } from '@/components/ui/Touchable';
 import type { AreaKey } from '@/domain/area';
 import { useMessages } from '@/i18n/language';
 import { areaMessages } from '@/i18n/messages/areas';
+import { joinPhrases } from '@/i18n/phrases';
 import { updateSettings, useSettings } from '@/stores/settings';
-
-import { joinSpokenParts } from './spokenText';
 
 /** Chooses `areaKey` as the badge source. */
 export function BadgeRadio({ areaKey, name }: { areaKey: AreaKey; name: string }): ReactElement {
@@ -18,7 +17,7 @@ export function BadgeRadio({ areaKey, name }: { areaKey: AreaKey; name: string }
     <Touchable
       role="radio"
       aria-checked={isChecked}
-      label={joinSpokenParts([messages.showOnBadge, name])}
+      label={joinPhrases([messages.showOnBadge, name])}
       onPress={() => updateSettings({ badgeSource: areaKey })}
       style={styles.radio}
     >

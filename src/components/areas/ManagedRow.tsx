@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import type { AreaKey } from '@/domain/area';
 import { formatTemperature } from '@/domain/temperature';
+import { useBadgeToggle } from '@/hooks/useBadgeToggle';
 import { useMessages } from '@/i18n/language';
 import { areaMessages } from '@/i18n/messages/areas';
+import { joinPhrases } from '@/i18n/phrases';
 import { useSettings } from '@/stores/settings';
 import { useTheme } from '@/theme/theme';
 import { spacing } from '@/theme/tokens';
-
-import { joinSpokenParts } from './spokenText';
 
 /** What a screen reader offers in place of a gesture. */
 export interface RowAction {
@@ -32,15 +32,16 @@ export function ManagedRow(props: PropsWithChildren<ManagedRowProps>): ReactElem
   const { areaKey, name, detail, tempC = null, actions = [], children } = props;
   const { colors } = useTheme();
   const messages = useMessages(areaMessages);
-  const isOnBadge = useSettings(({ badgeSource, badgeEnabled }) => badgeEnabled && badgeSource === areaKey);
-  const badgeNote = isOnBadge && messages.onBadge;
+  const isBadgeOn = useBadgeToggle().isOn;
+  const isBadgeSource = useSettings(({ badgeSource }) => badgeSource === areaKey);
+  const badgeNote = isBadgeOn && isBadgeSource && messages.onBadge;
   const temperature = tempC === null ? null : formatTemperature(tempC);
 
   return (
     <View style={[styles.row, { backgroundColor: colors.background }]}>
       <View
         accessible
-        aria-label={joinSpokenParts([name, temperature, detail.replace(' ›', ''), badgeNote])}
+        aria-label={joinPhrases([name, temperature, detail.replace(' ›', ''), badgeNote])}
         accessibilityActions={actions.map((action) => ({ name: action.name, label: action.label }))}
         onAccessibilityAction={({ nativeEvent }) =>
           actions.find((action) => action.name === nativeEvent.actionName)?.run()

@@ -8,10 +8,10 @@ import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Text } from '@/components/ui/Text';
 import { playPressHaptic, playSelectionHaptic } from '@/components/ui/haptics';
 import { useScrollProps } from '@/components/ui/useScrollProps';
+import { useBadgeToggle } from '@/hooks/useBadgeToggle';
 import { useMessages } from '@/i18n/language';
 import { areaMessages } from '@/i18n/messages/areas';
 import { MAX_SAVED_AREA_COUNT, moveSavedArea, type SavedArea } from '@/stores/savedAreas';
-import { useSettings } from '@/stores/settings';
 import { spacing } from '@/theme/tokens';
 
 import { CurrentLocationRow } from './CurrentLocationRow';
@@ -24,7 +24,7 @@ const renderRow: SortableGridRenderItem<SavedArea> = ({ item, index }) => (
 /** The rows span the whole width, so that a swipe reaches the edge of the screen. */
 export function SavedAreaList({ savedAreas }: { savedAreas: SavedArea[] }): ReactElement {
   const messages = useMessages(areaMessages);
-  const badgeEnabled = useSettings((state) => state.badgeEnabled);
+  const isBadgeOn = useBadgeToggle().isOn;
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const { contentContainerStyle, indicatorStyle } = useScrollProps();
 
@@ -53,7 +53,7 @@ export function SavedAreaList({ savedAreas }: { savedAreas: SavedArea[] }): Reac
         onDragEnd={({ fromIndex, toIndex }) => moveSavedArea(fromIndex, toIndex)}
       />
       <Text variant="caption" color="secondaryText" style={styles.text}>
-        {badgeEnabled ? messages.manageHint : `${messages.manageHint}\n${messages.badgeOff}`}
+        {isBadgeOn ? messages.manageHint : `${messages.manageHint}\n${messages.badgeOff}`}
       </Text>
       <View style={styles.credit}>
         <Credit agency="kma" />

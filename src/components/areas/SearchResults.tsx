@@ -1,9 +1,9 @@
-import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactElement } from 'react';
 
 import { Icon } from '@/components/ui/Icon';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { StatusMessage } from '@/components/ui/StatusMessage';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAreaSearch } from '@/hooks/useAreaSearch';
 import { useMessages } from '@/i18n/language';
 import { areaMessages } from '@/i18n/messages/areas';
@@ -12,24 +12,13 @@ import { AreaResultRow } from './AreaResultRow';
 import { PickerList } from './PickerList';
 
 const INITIAL_RESULT_COUNT = 10;
-const ANNOUNCEMENT_DEBOUNCE_MS = 1000;
 /** Smaller than other status icons, so that the message fits above the keyboard. */
 const NO_MATCH_ICON_SIZE = 40;
 
-function useDebouncedAnnouncement(message: string): void {
-  useEffect(() => {
-    const timer = setTimeout(
-      () => AccessibilityInfo.announceForAccessibility(message),
-      ANNOUNCEMENT_DEBOUNCE_MS,
-    );
-    return () => clearTimeout(timer);
-  }, [message]);
-}
-
 export function SearchResults({ query, onBrowse }: { query: string; onBrowse: () => void }): ReactElement {
   const messages = useMessages(areaMessages);
-  const { status, areas } = useAreaSearch(query);
-  useDebouncedAnnouncement(areas.length > 0 ? messages.resultCount(areas.length) : messages.noMatch);
+  const { query: searchedQuery, status, areas } = useAreaSearch(query);
+  useAnnouncement(areas.length > 0 ? messages.resultCount(areas.length) : messages.noMatch);
 
   if (status === 'noMatch') {
     return (
@@ -44,10 +33,10 @@ export function SearchResults({ query, onBrowse }: { query: string; onBrowse: ()
   return (
     // The key returns the list to its top, and limits a keystroke's render to the first rows.
     <PickerList
-      key={query}
+      key={searchedQuery}
       initialNumToRender={INITIAL_RESULT_COUNT}
       data={areas}
-      renderItem={({ item }) => <AreaResultRow area={item} query={query} />}
+      renderItem={({ item }) => <AreaResultRow area={item} query={searchedQuery} />}
       ListHeaderComponent={status === 'similar' ? <SectionTitle title={messages.similarNames} /> : null}
     />
   );

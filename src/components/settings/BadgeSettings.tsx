@@ -1,10 +1,12 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { TextButton } from '@/components/ui/TextButton';
 import { CURRENT_LOCATION } from '@/domain/area';
 import { useServices } from '@/hooks/runtime';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useArea } from '@/hooks/useArea';
+import { useBadgeHiddenReason } from '@/hooks/useBadgeHiddenReason';
 import { useBadgeToggle } from '@/hooks/useBadgeToggle';
 import { formatAreaName } from '@/i18n/areaNames';
 import { useLanguage, useMessages } from '@/i18n/language';
@@ -25,21 +27,35 @@ export function BadgeSettings(): ReactElement {
   const { badgeSource, negativeBadge } = useSettings();
   const { isOn, disabledReason, setEnabled } = useBadgeToggle();
   const sourceArea = useArea(badgeSource);
+  const hiddenReason = useBadgeHiddenReason(sourceArea);
+  const [hasToggled, setHasToggled] = useState(false);
   const isCurrentLocation = badgeSource === CURRENT_LOCATION;
 
   function getNote(): string | null {
     if (disabledReason) return messages.badgeNotes[disabledReason];
     if (!isOn) return null;
-    if (sourceArea) return messages.badgeNotes.schedule;
+    if (sourceArea) return messages.badgeNotes[hiddenReason ?? 'schedule'];
     return isCurrentLocation ? messages.badgeNotes.noLocation : messages.badgeNotes.unknownArea;
   }
 
+  function toggleBadge(isEnabled: boolean): Promise<void> {
+    setHasToggled(true);
+    return setEnabled(isEnabled);
+  }
+
   const note = getNote();
+  // The note is announced as the result of the toggle, and not when Settings opens.
+  useAnnouncement(hasToggled ? note : null);
   const areaName = sourceArea ? formatAreaName(sourceArea, language) : messages.unknownArea;
   return (
     <>
       <View>
-        <Toggle label={messages.badge} isOn={isOn} disabled={disabledReason !== null} onChange={setEnabled} />
+        <Toggle
+          label={messages.badge}
+          isOn={isOn}
+          disabled={disabledReason !== null}
+          onChange={toggleBadge}
+        />
         {note !== null && <Note>{note}</Note>}
         {disabledReason === 'denied' && (
           <View style={styles.link}>

@@ -6,6 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { navigateBack } from '@/components/ui/navigateBack';
 import type { Settings } from '@/domain/settings';
+import { joinPhrases } from '@/i18n/phrases';
 import { updateSettings, useSettings } from '@/stores/settings';
 import { spacing } from '@/theme/tokens';
 
@@ -44,7 +45,7 @@ export function ChoicePage<Name extends keyof Settings>(
             key={String(value)}
             role="radio"
             aria-checked={value === selectedValue}
-            label={detail ? `${label}, ${detail}` : label}
+            label={joinPhrases([label, detail])}
             onPress={() => selectValue(value)}
             style={styles.choice}
           >

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
+import { joinPhrases } from '@/i18n/phrases';
 import { useTheme } from '@/theme/theme';
 import { spacing } from '@/theme/tokens';
 
@@ -12,7 +13,7 @@ const MAX_SINGLE_LINE_SCALE = 1.3;
 export function DetailRow({ name, value }: { name: string; value: string }): ReactElement {
   const isStacked = useTheme().fontScale > MAX_SINGLE_LINE_SCALE;
   return (
-    <View accessible aria-label={`${name}, ${value}`} style={styles.row}>
+    <View accessible aria-label={joinPhrases([name, value])} style={styles.row}>
       <Text style={[styles.name, isStacked && styles.fullWidth]}>{name}</Text>
       <Text variant="secondary" color="secondaryText">
         {value}

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { joinPhrases } from '@/i18n/phrases';
 
 interface SettingRowProps {
   /** The small line above `value`. */
@@ -14,7 +15,7 @@ interface SettingRowProps {
 }
 
 export function SettingRow({ label, value, href }: SettingRowProps): ReactElement {
-  const spokenText = label ? `${label}, ${value}` : value;
+  const spokenText = joinPhrases([label, value]);
   const texts = (
     <>
       {label ? (

@@ -6,6 +6,7 @@ import { Text, useTextStyle } from '@/components/ui/Text';
 import { navigateBack } from '@/components/ui/navigateBack';
 import type { Area } from '@/domain/area';
 import { countCharacters, MAX_SHARE_LENGTH } from '@/domain/shareText';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { usePostText } from '@/hooks/usePostText';
 import { useShareText } from '@/hooks/useShareText';
 import { useLanguage, useMessages } from '@/i18n/language';
@@ -30,6 +31,7 @@ export function ShareForm({ area }: { area: Area }): ReactElement {
   const overflowCount = characterCount - MAX_SHARE_LENGTH;
   const overflowNotice = overflowCount > 0 ? messages.overflow(overflowCount) : null;
   const notice = post.isError ? messages.failure : overflowNotice;
+  useAnnouncement(notice);
 
   function changeText(newText: string): void {
     setDraft({ initialText, text: newText });
@@ -60,13 +62,7 @@ export function ShareForm({ area }: { area: Area }): ReactElement {
       />
       <View style={[styles.rule, { backgroundColor: colors.text }]} />
       {notice !== null && (
-        <Text
-          role="alert"
-          aria-live="polite"
-          variant="secondary"
-          maxScale={MAX_TEXT_SCALE}
-          style={styles.notice}
-        >
+        <Text role="alert" variant="secondary" maxScale={MAX_TEXT_SCALE} style={styles.notice}>
           {notice}
         </Text>
       )}

@@ -2,8 +2,10 @@ import { type ReactElement, useEffect } from 'react';
 import { AccessibilityInfo, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SECOND_MS } from '@/domain/time';
-import { hideToast, useToast } from '@/stores/toast';
+import { MINUTE_MS, SECOND_MS } from '@/domain/time';
+import { useMessages } from '@/i18n/language';
+import { areaMessages } from '@/i18n/messages/areas';
+import { hideToast, type Toast, useToast } from '@/stores/toast';
 import { useTheme } from '@/theme/theme';
 import { spacing } from '@/theme/tokens';
 
@@ -12,19 +14,32 @@ import { TextButton } from './TextButton';
 
 const MESSAGE_DURATION_MS = 3 * SECOND_MS;
 const ACTION_DURATION_MS = 8 * SECOND_MS;
+const SCREEN_READER_ACTION_DURATION_MS = MINUTE_MS;
 const TAB_BAR_CLEARANCE = 68;
+
+async function getDurationMs({ action }: Toast): Promise<number> {
+  if (!action) return MESSAGE_DURATION_MS;
+  const isScreenReaderEnabled = await AccessibilityInfo.isScreenReaderEnabled();
+  return isScreenReaderEnabled ? SCREEN_READER_ACTION_DURATION_MS : ACTION_DURATION_MS;
+}
 
 /** Shows the current toast above the keyboard, the tab bar and the home indicator. */
 export function ToastHost(): ReactElement {
   const toast = useToast((state) => state.toast);
+  const { toastWithAction } = useMessages(areaMessages);
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
 
   useEffect(() => {
     if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(hideToast, toast.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS);
-    return () => clearTimeout(timer);
+    const { message, action } = toast;
+    AccessibilityInfo.announceForAccessibility(action ? toastWithAction(message, action.label) : message);
+  }, [toast, toastWithAction]);
+
+  useEffect(() => {
+    if (!toast) return;
+    const timer = getDurationMs(toast).then((durationMs) => setTimeout(hideToast, durationMs));
+    return () => void timer.then(clearTimeout);
   }, [toast]);
 
   // The avoiding view stays mounted, because it learns the keyboard's height only from the event that shows it.

@@ -153,7 +153,7 @@ export const airMessages = defineMessages({
     overallGrade: '종합 등급',
     allGood: '측정한 항목이 모두 좋아요',
     moderateCause: (pollutantName) => `${josa(pollutantName, '이/가')} 보통 수준이에요`,
-    highCause: (pollutantName) => `${josa(pollutantName, '이/가')} 높아요`,
+    highCause: (pollutantName) => `${pollutantName} 농도가 높아요`,
     notReporting: '지금은 측정값이 들어오지 않아요',
     last24Hours: '지난 24시간',
     historyRange: (min, max) => `최저 ${min} · 최고 ${max}`,
@@ -162,7 +162,7 @@ export const airMessages = defineMessages({
     historyUnavailable: '지난 24시간 자료를 불러오지 못했어요.',
     address: '주소',
 
-    mapUnavailable: '지도를 보여드릴 수 없어요',
+    mapUnavailable: '지도를 보여 드릴 수 없어요',
     mapLabel: '측정소 지도',
     mapHint: '두 손가락으로 확대하고 측정소를 눌러 보세요.',
     mapStepHint: '가까운 측정소부터 차례로 선택해요.',

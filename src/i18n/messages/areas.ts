@@ -1,15 +1,16 @@
+import { josa } from 'es-hangul';
+
 import { defineMessages } from '../language';
 
 export const areaMessages = defineMessages({
   en: {
-    addArea: 'Add an area',
     searchField: 'Search for a neighbourhood',
     searchPlaceholder: 'Neighbourhood',
     clearSearch: 'Clear the search',
     resultCount: (count: number) => (count === 1 ? '1 result' : `${count} results`),
     similarNames: 'Similar names',
     noMatch: 'No matching area',
-    noMatchHint: 'Try the name in its postal address, or choose from the list.',
+    noMatchHint: 'Try the name of its dong, eup or myeon, or choose from the list.',
     browse: 'Browse by region',
     saved: 'saved',
     alreadySaved: 'Already saved',
@@ -30,19 +31,20 @@ export const areaMessages = defineMessages({
     delete: 'Delete',
     deleted: (name: string) => `Deleted ${name}`,
     undo: 'Undo',
+    toastWithAction: (message: string, actionLabel: string) =>
+      `${message}\nThe ${actionLabel} button is at the bottom of the screen.`,
     moveUp: 'Move up',
     moveDown: 'Move down',
     moved: (position: number, count: number) => `Moved to ${position} of ${count}`,
   },
   ko: {
-    addArea: '지역 추가',
     searchField: '동네 검색',
     searchPlaceholder: '동·읍·면 이름',
     clearSearch: '검색어 지우기',
     resultCount: (count) => `검색 결과 ${count}곳`,
     similarNames: '비슷한 이름',
     noMatch: '찾는 동네가 없어요',
-    noMatchHint: '주소에 쓰는 이름으로 검색하거나 목록에서 골라 보세요.',
+    noMatchHint: '동·읍·면 이름으로 검색하거나 목록에서 골라 보세요.',
     browse: '지역별로 찾기',
     saved: '저장됨',
     alreadySaved: '이미 저장된 지역이에요',
@@ -53,7 +55,7 @@ export const areaMessages = defineMessages({
     noSavedAreas: '저장한 지역이 없어요',
     noSavedAreasHint: '자주 보는 동네를 추가하면\n날씨 탭에서 넘겨 볼 수 있어요.',
     manageHint:
-      '동그라미로 배지에 표시할 지역을 골라요. 손잡이를 끌면 순서가 바뀌고, 왼쪽으로 밀면 삭제돼요.',
+      '동그라미로 배지에 표시할 지역을 골라요. 오른쪽 아이콘을 끌면 순서가 바뀌고, 왼쪽으로 밀면 삭제돼요.',
     onBadge: '배지에 표시',
     badgeOff: '지금은 설정에서 배지가 꺼져 있어요.',
     showOnBadge: '배지에 표시하기',
@@ -61,8 +63,9 @@ export const areaMessages = defineMessages({
     unavailableAreaHint: '행정구역이 바뀌었어요. 지우고 다시 추가해 주세요.',
     locationUnknown: '위치를 알 수 없어요',
     delete: '삭제',
-    deleted: (name) => `${name} 삭제했어요`,
+    deleted: (name) => `${josa(name, '을/를')} 삭제했어요`,
     undo: '되돌리기',
+    toastWithAction: (message, actionLabel) => `${message}\n화면 아래에 ${actionLabel} 버튼이 있어요.`,
     moveUp: '위로 옮기기',
     moveDown: '아래로 옮기기',
     moved: (position, count) => `${count}곳 중 ${position}번째로 옮겼어요`,

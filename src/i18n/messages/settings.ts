@@ -3,7 +3,6 @@ import { defineMessages } from '../language';
 export const settingsMessages = defineMessages({
   en: {
     title: 'Settings',
-    manageAreas: 'Manage Areas',
     areaCount: (count: number): string => (count === 1 ? '1 area' : `${count} areas`),
     noAreas: 'None saved',
     tempFont: 'Temperature font',
@@ -11,6 +10,8 @@ export const settingsMessages = defineMessages({
     badge: 'Temperature badge',
     badgeNotes: {
       schedule: 'Your phone decides when it updates in the background, so it can lag.',
+      zero: 'The badge is hidden for now, because it cannot show 0°.',
+      belowZero: 'The badge is hidden while it is below zero. You can show it without the sign instead.',
       noLocation: 'Your location is not known yet. Choose a badge area below.',
       unknownArea: 'That area is no longer listed. Choose another below.',
       denied: 'Allow notifications and badges for Cheoma to use this. It never sends a notification.',
@@ -62,14 +63,15 @@ export const settingsMessages = defineMessages({
   },
   ko: {
     title: '설정',
-    manageAreas: '지역 관리',
     areaCount: (count) => `${count}곳`,
     noAreas: '저장한 지역 없음',
     tempFont: '기온 글꼴',
     tempFonts: { system: '기본', rounded: '둥근', thin: '가는', mono: '고정폭' },
-    badge: '아이콘에 기온 표시',
+    badge: '기온 배지',
     badgeNotes: {
       schedule: '앱을 닫아 두면 휴대폰이 허용할 때만 갱신돼서 조금 늦을 수 있어요.',
+      zero: '배지에는 0°를 표시할 수 없어서 지금은 숨겼어요.',
+      belowZero: '지금은 영하라서 배지를 숨겼어요. 아래에서 부호 없이 표시하도록 바꿀 수 있어요.',
       noLocation: '현재 위치를 아직 몰라요. 아래에서 배지 지역을 골라 주세요.',
       unknownArea: '목록에서 사라진 지역이에요. 아래에서 다른 지역을 골라 주세요.',
       denied: '처마의 알림과 배지를 허용하면 쓸 수 있어요. 알림은 보내지 않아요.',
@@ -80,10 +82,10 @@ export const settingsMessages = defineMessages({
     unknownLocation: '아직 확인하지 못했어요',
     badgeSourceNote: '현재 위치는 처마를 마지막으로 연 곳이에요.',
     negativeBadge: '영하일 때',
-    negativeBadgeModes: { hide: '배지 숨기기', absolute: '절댓값으로 표시' },
+    negativeBadgeModes: { hide: '배지 숨기기', absolute: '부호 없이 표시' },
     negativeBadgeExamples: { hide: '−4°이면 표시하지 않아요', absolute: '−4°이면 4로 표시해요' },
     negativeBadgeNote: '배지에는 음수와 0을 표시할 수 없어요.',
-    theme: '화면',
+    theme: '화면 모드',
     themes: { dark: '어둡게', light: '밝게', system: '휴대폰 설정대로' },
     language: '언어',
     languages: { system: '휴대폰 설정대로', ko: '한국어', en: 'English' },
