@@ -71,3 +71,12 @@ export async function openPreview(
   await launchPreview(page, serverUrl, options);
   return page;
 }
+
+/** Lists the page's uncaught errors and console warnings, without Chromium's own notes on failed requests. */
+export async function listConsoleProblems(page: Page): Promise<string[]> {
+  const texts = (await page.consoleMessages())
+    .filter((message) => ['warning', 'error'].includes(message.type()))
+    .map((message) => message.text())
+    .filter((text) => !text.startsWith('Failed to load resource'));
+  return [...texts, ...(await page.pageErrors()).map(({ message }) => message)];
+}

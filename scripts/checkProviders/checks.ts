@@ -9,7 +9,7 @@ import { fetchObservation } from '@/api/kma/observation';
 import { fetchShortForecast } from '@/api/kma/shortForecast';
 import { fetchUltraShortForecast } from '@/api/kma/ultraShortForecast';
 import { fetchWarningStatus } from '@/api/kma/warningStatus';
-import { ProviderError } from '@/api/providerError';
+import { isProviderError } from '@/api/providerError';
 import { CLOUD_PRODUCTS, type CloudProduct } from '@/domain/settings';
 import { formatKst, type Instant } from '@/domain/time';
 import type { FrameCacheService } from '@/services/frameCache';
@@ -145,7 +145,7 @@ export async function checkProviders(
     } catch (error) {
       failureCount++;
       printLine(`FAIL  ${name}: ${error instanceof Error ? error.message : error}`);
-      if (error instanceof ProviderError && error.kind === 'serviceKey') refusedDatasets.add(dataset);
+      if (isProviderError(error, 'serviceKey')) refusedDatasets.add(dataset);
     }
   }
 

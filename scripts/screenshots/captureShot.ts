@@ -3,7 +3,7 @@ import type { Browser } from 'playwright-core';
 import type { Language } from '@/i18n/language';
 import type { ColorScheme } from '@/theme/tokens';
 
-import { createPreviewPage, launchPreview, type PreviewOptions } from '../preview';
+import { createPreviewPage, launchPreview, listConsoleProblems, type PreviewOptions } from '../preview';
 import { trackRequests } from '../requestTracker';
 import type { Shot } from './shot';
 
@@ -39,20 +39,15 @@ export async function captureShot(
       path,
       params: { clock: DEFAULT_CLOCK, fontScale: String(fontScale), ...params },
     });
-  page.on('pageerror', (error) => console.warn(`${shot.name}: ${error.message}`));
-  page.on('console', (message) => {
-    const isProblem = ['warning', 'error'].includes(message.type());
-    if (isProblem && !message.text().startsWith('Failed to load resource')) {
-      console.warn(`${shot.name}: ${message.text()}`);
-    }
-  });
 
   try {
     await launch({});
     if (!shot.isLoading) await waitForRequests();
     await shot.prepare?.({ page, language, waitForRequests, relaunch: launch });
     await (shot.isLoading ? page.waitForTimeout(IDLE_DURATION_MS) : waitForRequests());
-    return await page.screenshot();
+    const image = await page.screenshot();
+    for (const problem of await listConsoleProblems(page)) console.warn(`${shot.name}: ${problem}`);
+    return image;
   } finally {
     await page.context().close();
   }

@@ -4,7 +4,7 @@ import { DAY_MS, floorToKstInterval, SECOND_MS } from '@/domain/time';
 
 import { findBodyError } from './envelope';
 import { createStatusError } from './errorClassification';
-import { ProviderError } from './providerError';
+import { isProviderError, ProviderError } from './providerError';
 
 export const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
 
@@ -112,7 +112,7 @@ export function createApiClient({
       try {
         return parseResponse(response, parseBody);
       } catch (error) {
-        if (error instanceof ProviderError && error.kind === 'quota') {
+        if (isProviderError(error, 'quota')) {
           // Counted from the request, so that a refusal that arrives after midnight does not cost the new day.
           const midnightMs = floorToKstInterval(requestedAtMs, DAY_MS).getTime() + DAY_MS;
           quotaStore.setSuspendedUntil(operationPath, midnightMs);

@@ -28,3 +28,7 @@ export class ProviderError extends Error {
     this.kind = kind;
   }
 }
+
+export function isProviderError(error: unknown, ...kinds: ProviderErrorKind[]): boolean {
+  return error instanceof ProviderError && kinds.includes(error.kind);
+}

@@ -1,6 +1,7 @@
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
 
+import { useHasEnteredForeground } from '@/hooks/appState';
 import { useServices } from '@/hooks/runtime';
 import { useStartup } from '@/hooks/useStartup';
 import { useMessages } from '@/i18n/language';
@@ -12,13 +13,15 @@ import { ErrorScreen } from './ui/ErrorScreen';
 export function StartupGate({ children }: PropsWithChildren): ReactNode {
   const { serviceKey } = useServices();
   const { status, retry } = useStartup();
+  // A screen would request all of its data, and a background launch needs only the badge's observation.
+  const isLoading = !useHasEnteredForeground() || status === 'loading';
   const messages = useMessages(commonMessages);
 
   useEffect(() => {
-    if (status !== 'loading') hideSplashScreen();
-  }, [status]);
+    if (!isLoading) hideSplashScreen();
+  }, [isLoading]);
 
-  if (status === 'loading') return null;
+  if (isLoading) return null;
   if (serviceKey === null) return <ErrorScreen title={messages.missingKey} hint={messages.missingKeyHint} />;
   if (status === 'ready') return children;
   return (

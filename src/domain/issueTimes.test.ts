@@ -1,16 +1,15 @@
 import * as fc from 'fast-check';
 
 import {
-  getLatestMidIssueTime,
-  getLatestObservationTime,
-  getLatestShortIssueTime,
-  getLatestUltraShortIssueTime,
   getMidExpiry,
   getObservationExpiry,
   getShortExpiry,
   getShortIssueTimeBefore,
   getUltraShortExpiry,
   listMidIssueTimes,
+  listObservationTimes,
+  listShortIssueTimes,
+  listUltraShortIssueTimes,
   listTodayExtremesIssueTimes,
 } from './issueTimes';
 import { parseKst } from '../../test/utils/providerTesting';
@@ -18,7 +17,7 @@ import { parseKst } from '../../test/utils/providerTesting';
 describe.each([
   {
     name: 'observation',
-    getLatest: getLatestObservationTime,
+    listTimes: listObservationTimes,
     getExpiry: getObservationExpiry,
     cases: [
       ['2027-01-01 00:39', '2026-12-31 23:00'],
@@ -27,7 +26,7 @@ describe.each([
   },
   {
     name: 'ultra-short',
-    getLatest: getLatestUltraShortIssueTime,
+    listTimes: listUltraShortIssueTimes,
     getExpiry: getUltraShortExpiry,
     cases: [
       ['2027-01-01 00:44', '2026-12-31 23:30'],
@@ -36,7 +35,7 @@ describe.each([
   },
   {
     name: 'short-range',
-    getLatest: getLatestShortIssueTime,
+    listTimes: listShortIssueTimes,
     getExpiry: getShortExpiry,
     cases: [
       ['2027-01-01 02:09', '2026-12-31 23:00'],
@@ -45,14 +44,16 @@ describe.each([
   },
   {
     name: 'mid-range',
-    getLatest: getLatestMidIssueTime,
+    listTimes: listMidIssueTimes,
     getExpiry: getMidExpiry,
     cases: [
       ['2027-01-01 18:09', '2026-12-31 18:00'],
       ['2027-01-01 18:10', '2027-01-01 18:00'],
     ],
   },
-])('the $name schedule', ({ getLatest, getExpiry, cases }) => {
+])('the $name schedule', ({ listTimes, getExpiry, cases }) => {
+  const getLatest = (now) => listTimes(now)[0];
+
   test.each(cases)('at %s has the latest issue %s', (now, expected) => {
     expect(getLatest(parseKst(now))).toEqual(parseKst(expected));
   });

@@ -36,22 +36,6 @@ function getExpiry(schedule: IssueSchedule, issuedAt: Instant): Date {
   return addMilliseconds(floorToIssueTime(schedule, issuedAt), schedule.intervalMs + schedule.delayMs);
 }
 
-export function getLatestObservationTime(now: Instant): Date {
-  return getLatestIssueTime(OBSERVATION, now);
-}
-
-export function getLatestUltraShortIssueTime(now: Instant): Date {
-  return getLatestIssueTime(ULTRA_SHORT, now);
-}
-
-export function getLatestShortIssueTime(now: Instant): Date {
-  return getLatestIssueTime(SHORT, now);
-}
-
-export function getLatestMidIssueTime(now: Instant): Date {
-  return getLatestIssueTime(MID_EVENING, now);
-}
-
 /** Returns the HH:30 issue time for the `baseTime` of an ultra-short response, which echoes HH30 as HH00. */
 export function normalizeUltraShortIssueTime(baseTime: Instant): Date {
   return addMilliseconds(floorToKstInterval(baseTime, HOUR_MS), ULTRA_SHORT.offsetMs);
@@ -96,7 +80,7 @@ export function listShortIssueTimes(now: Instant): Date[] {
 export function listTodayExtremesIssueTimes(now: Instant): Date[] {
   const firstIssueTime = addMilliseconds(floorToKstInterval(now, DAY_MS), SHORT.offsetMs);
   const previousIssueTime = addMilliseconds(firstIssueTime, -SHORT.intervalMs);
-  const latest = getLatestShortIssueTime(now);
+  const latest = getLatestIssueTime(SHORT, now);
   return [firstIssueTime, previousIssueTime].filter((issueTime) => issueTime <= latest);
 }
 

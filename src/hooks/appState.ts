@@ -1,5 +1,5 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
-import { useEffect, useSyncExternalStore } from 'react';
+import { useEffect, useState, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
 import { refreshLocation } from '@/stores/currentLocation';
@@ -19,9 +19,11 @@ export function useAppLifecycle(): void {
     const subscription = AppState.addEventListener('change', (appState) => {
       focusManager.setFocused(appState === 'active');
       retryFailedWrites();
+      // A suspended request would end as a timeout on return. Cancelled, it is sent again then.
+      if (appState === 'background') void queryClient.cancelQueries({ type: 'active' });
       if (appState === 'active') void refreshLocation(services.location);
     });
-    focusManager.setFocused(AppState.currentState !== 'background');
+    focusManager.setFocused(true);
     void refreshLocation(services.location);
 
     return () => {
@@ -30,6 +32,22 @@ export function useAppLifecycle(): void {
       queryClient.unmount();
     };
   }, [queryClient, services]);
+}
+
+function subscribeToAppState(listener: () => void): () => void {
+  const subscription = AppState.addEventListener('change', listener);
+  return () => subscription.remove();
+}
+
+/** False while iOS has launched the app only to run its background task. */
+export function useHasEnteredForeground(): boolean {
+  const isInBackground = useSyncExternalStore(
+    subscribeToAppState,
+    () => AppState.currentState === 'background',
+  );
+  const [hasEntered, setHasEntered] = useState(!isInBackground);
+  if (!isInBackground && !hasEntered) setHasEntered(true);
+  return hasEntered;
 }
 
 export function useIsAppActive(): boolean {

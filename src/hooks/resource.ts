@@ -1,4 +1,6 @@
 import {
+  focusManager,
+  onlineManager,
   type Query,
   type QueryClient,
   queryOptions,
@@ -8,7 +10,7 @@ import {
 import type * as v from 'valibot';
 
 import type { ApiClient } from '@/api/client';
-import { ProviderError } from '@/api/providerError';
+import { isProviderError } from '@/api/providerError';
 import { MINUTE_MS, SECOND_MS } from '@/domain/time';
 
 import { type Runtime, useRuntime } from './runtime';
@@ -40,6 +42,8 @@ export interface Resource<Data> {
   fetchData(client: ApiClient, now: Date, previousData: Data | undefined): Promise<Data>;
   /** Returns when newer data is due. Nothing is requested before then. */
   getExpiry(data: Data, fetchedAt: Date): Date;
+  /** For a small quota: the time without an automatic request after the service has failed. */
+  failureDelayMs?: number;
 }
 
 export interface ResourceState<Data> {
@@ -60,19 +64,28 @@ export function isFirstLoad({ data, error }: ResourceState<unknown>): boolean {
 
 /** The delay before the next automatic request after a failure, or after receiving an overdue issue. */
 const POLL_INTERVAL_MS = 10 * MINUTE_MS;
-/** Mounting another screen does not repeat a request that failed within this time. */
+/** Mounting a screen or returning to the app does not repeat a request that failed within this time. */
 const FAILURE_COOLDOWN_MS = MINUTE_MS;
 const MAX_RETRY_COUNT = 2;
 const RETRY_DELAY_MS = SECOND_MS;
 
 /** A timeout is not retried, so that the banner appears after 10 s and not 30. */
 function shouldRetry(failureCount: number, error: Error): boolean {
-  const isTransient = error instanceof ProviderError && ['unavailable', 'malformed'].includes(error.kind);
+  const isTransient =
+    isProviderError(error, 'unavailable', 'malformed') ||
+    (isProviderError(error, 'network') && onlineManager.isOnline());
   return isTransient && failureCount < MAX_RETRY_COUNT;
 }
 
-function hasCooledDown<Data>({ state }: Query<Data>): boolean {
-  return state.status !== 'error' || Math.abs(Date.now() - state.errorUpdatedAt) >= FAILURE_COOLDOWN_MS;
+/** A request without a connection costs no quota, so the resource's own delay does not apply to it. */
+function getFailureDelay<Data>(resource: Resource<Data>, { state }: Query<Data>): number | undefined {
+  return isProviderError(state.error, 'network') ? undefined : resource.failureDelayMs;
+}
+
+function hasCooledDown<Data>(resource: Resource<Data>, query: Query<Data>): boolean {
+  const { status, errorUpdatedAt } = query.state;
+  const cooldownMs = getFailureDelay(resource, query) ?? FAILURE_COOLDOWN_MS;
+  return status !== 'error' || Math.abs(Date.now() - errorUpdatedAt) >= cooldownMs;
 }
 
 function getStaleTime<Data>(resource: Resource<Data>, { state }: Query<Data>): number {
@@ -88,7 +101,9 @@ function getRefetchDelay<Data>(resource: Resource<Data>, query: Query<Data>): nu
   const { fetchStatus, status, dataUpdatedAt, errorUpdatedAt } = query.state;
   if (fetchStatus !== 'idle') return false;
   const dueAt =
-    status === 'error' ? errorUpdatedAt + POLL_INTERVAL_MS : dataUpdatedAt + getStaleTime(resource, query);
+    status === 'error'
+      ? errorUpdatedAt + (getFailureDelay(resource, query) ?? POLL_INTERVAL_MS)
+      : dataUpdatedAt + getStaleTime(resource, query);
   return Math.max(dueAt - Date.now(), SECOND_MS);
 }
 
@@ -99,6 +114,7 @@ export function createResourceQuery<Data>(
 ): UseQueryOptions<Data> {
   const queryKey = [resource.name, resource.id];
   const cacheKey = queryKey.join('/');
+  const canRepeat = (query: Query<Data>): boolean => hasCooledDown(resource, query);
   return queryOptions<Data>({
     queryKey,
     async queryFn() {
@@ -110,9 +126,11 @@ export function createResourceQuery<Data>(
     initialDataUpdatedAt: () => dataCache.getSaveTime(cacheKey),
     staleTime: (query) => getStaleTime(resource, query),
     refetchInterval: (query) => getRefetchDelay(resource, query),
-    refetchOnMount: hasCooledDown,
-    retryOnMount: hasCooledDown,
-    refetchOnReconnect: true,
+    refetchOnMount: canRepeat,
+    retryOnMount: canRepeat,
+    refetchOnWindowFocus: canRepeat,
+    // Android also reports network changes in the background.
+    refetchOnReconnect: () => focusManager.isFocused(),
     retry: shouldRetry,
     retryDelay: RETRY_DELAY_MS,
     // A request fails instead of pausing while offline, so no screen waits without end.

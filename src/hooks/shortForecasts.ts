@@ -3,6 +3,7 @@ import * as v from 'valibot';
 import { fetchShortForecast, fetchTodayExtremes, fetchYesterdayTemperatures } from '@/api/kma/shortForecast';
 import { fetchUltraShortForecast } from '@/api/kma/ultraShortForecast';
 import { getCellId, type GridCell } from '@/domain/area';
+import { carryOverExtremes } from '@/domain/forecast/days';
 import { getShortExpiry, getUltraShortExpiry } from '@/domain/issueTimes';
 import { addDays, addMilliseconds, DAY_MS, parseKstDate } from '@/domain/time';
 import {
@@ -36,7 +37,8 @@ export function createShortForecastResource(cell: GridCell): Resource<ShortForec
     name: 'shortForecast',
     id: getCellId(cell),
     schema: shortForecastSchema,
-    fetchData: (client, now) => fetchShortForecast(client, cell, now),
+    fetchData: async (client, now, previous) =>
+      carryOverExtremes(await fetchShortForecast(client, cell, now), previous),
     getExpiry: ({ issuedAt }) => getShortExpiry(issuedAt),
   };
 }
@@ -61,9 +63,8 @@ export function createYesterdayTemperaturesResource(
     id: getCellId(cell),
     schema: hourlyTemperaturesSchema,
     fetchData: (client) => fetchYesterdayTemperatures(client, cell, observedAt),
+    // A response always has the hour that it was requested for, so one without it is due again at once.
     getExpiry: (temperatures, fetchedAt) =>
-      findYesterdayTemperature(temperatures, observedAt) === null
-        ? fetchedAt
-        : addMilliseconds(fetchedAt, DAY_MS),
+      addMilliseconds(fetchedAt, findYesterdayTemperature(temperatures, observedAt) === null ? 1 : DAY_MS),
   };
 }

@@ -1,4 +1,5 @@
 import { fetchAirHistory } from '@/api/airkorea/history';
+import { FAILURE_DELAY_MS } from '@/api/airkorea/request';
 import { airHistorySchema, type HourlyDust } from '@/domain/air/history';
 import { getReadingsExpiry } from '@/domain/air/readings';
 
@@ -11,5 +12,6 @@ export function useAirHistory(stationName: string): ResourceState<HourlyDust[]> 
     schema: airHistorySchema,
     fetchData: (client) => fetchAirHistory(client, stationName),
     getExpiry: (_history, fetchedAt) => getReadingsExpiry(fetchedAt),
+    failureDelayMs: FAILURE_DELAY_MS,
   });
 }

@@ -1,4 +1,5 @@
 import { fetchAirReadings } from '@/api/airkorea/readings';
+import { FAILURE_DELAY_MS } from '@/api/airkorea/request';
 import { type AirReading, airReadingsSchema, getReadingsExpiry } from '@/domain/air/readings';
 
 import { type Resource, type ResourceState, useResource } from './resource';
@@ -9,6 +10,7 @@ const airReadingsResource: Resource<AirReading[]> = {
   schema: airReadingsSchema,
   fetchData: fetchAirReadings,
   getExpiry: (_readings, fetchedAt) => getReadingsExpiry(fetchedAt),
+  failureDelayMs: FAILURE_DELAY_MS,
 };
 
 /** The readings of every station. One request an hour serves all screens. */

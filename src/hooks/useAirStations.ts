@@ -1,3 +1,4 @@
+import { FAILURE_DELAY_MS } from '@/api/airkorea/request';
 import { fetchAirStations } from '@/api/airkorea/stations';
 import { type AirStation, airStationsSchema } from '@/domain/air/stations';
 import { addMilliseconds, DAY_MS } from '@/domain/time';
@@ -12,6 +13,7 @@ const airStationsResource: Resource<AirStation[]> = {
   schema: airStationsSchema,
   fetchData: fetchAirStations,
   getExpiry: (_stations, fetchedAt) => addMilliseconds(fetchedAt, LIFETIME_MS),
+  failureDelayMs: FAILURE_DELAY_MS,
 };
 
 export function useAirStations(): ResourceState<AirStation[]> {

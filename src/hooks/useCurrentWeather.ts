@@ -27,12 +27,11 @@ export function useCurrentWeather(area: Area): CurrentWeather {
   const timeline = useTimeline(area);
   const isStale = !!observation.data && isMeasurementStale(observation.data.observedAt, now);
   const currentObservation = isStale ? undefined : observation.data;
-  const nearestSlot = findNearestSlot(timeline.slots, now);
   return {
     observation,
     isStale,
-    condition: getCurrentCondition(currentObservation, nearestSlot),
-    popPct: nearestSlot?.popPct ?? null,
+    condition: getCurrentCondition(currentObservation, timeline.slots, now),
+    popPct: findNearestSlot(timeline.slots, now)?.popPct ?? null,
     precipitationTiming: findPrecipitationTiming(currentObservation, timeline.slots, now),
     timeline,
   };

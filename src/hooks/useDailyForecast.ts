@@ -25,7 +25,7 @@ export function useDailyForecast(area: Area, { slots, shortForecast }: Timeline)
   const midLand = useResource(createMidLandForecastResource(area));
   const midTemperature = useResource(createMidTemperatureForecastResource(area));
 
-  // Issues from 05:00 on lack today's minimum, and from 14:00 on the maximum too.
+  // Without an early issue of today on the device, today's extremes need a request of their own.
   const shortExtremes = shortForecast.data?.extremes;
   const { minC, maxC } = findExtremes(shortExtremes ?? [], getKstDate(now));
   const needsTodayExtremes = !!shortExtremes && (minC === null || maxC === null);

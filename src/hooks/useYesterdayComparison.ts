@@ -16,6 +16,7 @@ export function useYesterdayComparison(area: Area, weather: CurrentWeather): Yes
     !!observation &&
     observation.tempC !== null &&
     !weather.isStale &&
+    !weather.observation.isFetching &&
     findYesterdayTemperature(observation.history, observedAt) === null;
   const forecast = useResource(createYesterdayTemperaturesResource(area, observedAt), needsForecast);
 

@@ -50,6 +50,14 @@ test.each([
   ],
   ['snow later', 0, '0337', 'Snow from 20:00', '저녁 8시부터 눈이 와요'],
   ['snow now that stops', 3, '3300', 'Snow until about 21:00', '밤 9시쯤 눈이 그쳐요'],
+  ['rain before a separate snowfall', 0, '0103', 'Rain from 20:00', '저녁 8시부터 비가 와요'],
+  [
+    'rain now and snow later',
+    1,
+    '0003',
+    'Rain until about 19:00, then snow from 22:00',
+    '저녁 7시쯤 비가 그쳤다가 밤 10시부터 눈이 와요',
+  ],
   ['rain turning to snow', 0, '0123', 'Rain or snow from 20:00', '저녁 8시부터 비나 눈이 와요'],
 ])('%s', (_name, observedPtyCode, ptyCodes, english, korean) => {
   expect(formatTiming(observedPtyCode, ptyCodes)).toEqual([english, korean]);

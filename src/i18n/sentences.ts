@@ -26,8 +26,9 @@ const sentenceMessages = defineMessages({
       `${String(hour).padStart(2, '0')}:00${isTomorrow ? ' tomorrow' : ''}`,
     starts: (subject: string, time: string) => `${subject} from ${time}`,
     stops: (subject: string, time: string) => `${subject} until about ${time}`,
-    resumes: (subject: string, stopTime: string, startTime: string) =>
-      `${subject} until about ${stopTime}, and again from ${startTime}`,
+    /** `nextSubject` is null when the same type starts again. */
+    resumes: (subject: string, stopTime: string, nextSubject: string | null, startTime: string) =>
+      `${subject} until about ${stopTime}, ${nextSubject ? `then ${nextSubject.toLowerCase()}` : 'and again'} from ${startTime}`,
     continues: (subject: string, hourCount: number) =>
       `${subject} for the next ${hourCount === 1 ? 'hour' : `${hourCount} hours`}`,
     equal: 'same as yesterday',
@@ -45,7 +46,8 @@ const sentenceMessages = defineMessages({
     },
     starts: (subject, time) => `${time}부터 ${subject} 와요`,
     stops: (subject, time) => `${time}쯤 ${subject} 그쳐요`,
-    resumes: (subject, stopTime, startTime) => `${stopTime}쯤 ${subject} 그쳤다가 ${startTime}부터 다시 와요`,
+    resumes: (subject, stopTime, nextSubject, startTime) =>
+      `${stopTime}쯤 ${subject} 그쳤다가 ${startTime}부터 ${nextSubject ?? '다시'} 와요`,
     continues: (subject, hourCount) => `앞으로 ${hourCount}시간 동안 ${subject} 와요`,
     equal: '어제와 같아요',
     similar: '어제와 비슷해요',
@@ -70,9 +72,10 @@ export function formatPrecipitationTiming(
 
   if (timing.kind === 'continues') return messages.continues(subject, timing.hourCount);
   if (timing.kind === 'starts') return messages.starts(subject, formatSlotTime(timing.at));
-  return timing.resumesAt === null
-    ? messages.stops(subject, formatSlotTime(timing.at))
-    : messages.resumes(subject, formatSlotTime(timing.at), formatSlotTime(timing.resumesAt));
+  const { nextStart } = timing;
+  if (!nextStart) return messages.stops(subject, formatSlotTime(timing.at));
+  const nextSubject = nextStart.type === timing.type ? null : messages.subjects[nextStart.type];
+  return messages.resumes(subject, formatSlotTime(timing.at), nextSubject, formatSlotTime(nextStart.at));
 }
 
 function formatComparison({ differenceC, isApproximate }: YesterdayComparison, language: Language): string {

@@ -46,10 +46,16 @@ function getPositionWithTimeout(location: LocationService): Promise<Position> {
   });
 }
 
-async function resolvePosition(location: LocationService): Promise<PositionStatus> {
-  if (!(await location.hasServicesEnabled())) return 'servicesOff';
-  const position = await getPositionWithTimeout(location);
-  if (useCurrentLocation.getState().permission !== 'granted') return 'unavailable';
+/** Resolves to the device's position, or to the reason why there is none. */
+async function requestPosition(location: LocationService): Promise<Position | 'servicesOff' | 'unavailable'> {
+  try {
+    return (await location.hasServicesEnabled()) ? await getPositionWithTimeout(location) : 'servicesOff';
+  } catch {
+    return 'unavailable';
+  }
+}
+
+function storePosition(position: Position): 'located' | 'outside' {
   const area = findAreaByPosition(position);
   setLastLocation(
     area && {
@@ -78,6 +84,9 @@ export async function refreshLocation(location: LocationService): Promise<void> 
   setLocationPermission(permission);
   if (permission !== 'granted') return;
   useCurrentLocation.setState({ positionStatus: 'locating' });
-  const positionStatus = await resolvePosition(location).catch((): PositionStatus => 'unavailable');
-  if (requestId === latestRequestId) useCurrentLocation.setState({ positionStatus });
+  const result = await requestPosition(location);
+  if (requestId !== latestRequestId) return;
+  useCurrentLocation.setState({
+    positionStatus: typeof result === 'string' ? result : storePosition(result),
+  });
 }

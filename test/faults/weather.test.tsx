@@ -31,7 +31,10 @@ describeFaultMatrix([
 ]);
 
 describe('with no short-range forecast to supply the same hours', () => {
-  beforeEach(() => mockServer.setOverride('getVilageFcst', closeConnection));
+  beforeEach(() => {
+    mockServer.setScenario('rain');
+    mockServer.setOverride('getVilageFcst', closeConnection);
+  });
 
   describeFaultMatrix([
     {
@@ -39,7 +42,7 @@ describe('with no short-range forecast to supply the same hours', () => {
       resourceName: 'ultraShortForecast',
       path,
       dueTime,
-      contentLabel: /^Today, .+afternoon/,
+      contentLabel: /^(Rain|Snow).* (from|until|for) /,
     },
   ]);
 });

@@ -119,3 +119,18 @@ test('a permission granted in the background adds the page', async () => {
 
   expect(screen.getByRole('heading', { name: FULL_TITLE })).toBeVisible();
 });
+
+test('an older position request that answers last is ignored', async () => {
+  const { services } = await launchWithPosition();
+  let resolveOlderRequest;
+  jest
+    .spyOn(services.location, 'getPosition')
+    .mockReturnValueOnce(new Promise((resolve) => (resolveOlderRequest = resolve)));
+  await setAppState('active');
+  await setAppState('active');
+
+  resolveOlderRequest(TOKYO);
+  await advanceTime(100);
+
+  expect(screen.getByRole('heading', { name: FULL_TITLE })).toBeVisible();
+});

@@ -2,48 +2,27 @@ import { act, screen } from '@testing-library/react-native';
 
 import { palettes } from '@/theme/tokens';
 
-import { closeConnection } from '../utils/mockServer';
+import { neverRespond } from '../utils/mockServer';
 import {
   advanceTime,
   countRequests,
   mockServer,
-  pressControl,
   renderApp,
   setAppState,
   setClock,
   waitForRequests,
 } from '../utils/renderApp';
 import { SEOGYO_DONG } from '../utils/userData';
-import {
-  getTemperatureColor,
-  pullToRefresh,
-  setObservedValues,
-  WEATHER_OPERATIONS,
-} from '../utils/weatherScreen';
-
-async function launchApp(options = {}) {
-  const app = await renderApp({ areaCodes: [SEOGYO_DONG], ...options });
-  await waitForRequests();
-  return app;
-}
-
-/** Loads the page with a temperature of 7°, then forgets the requests and the override. */
-async function fillCache() {
-  setObservedValues({ T1H: '7' });
-  const app = await launchApp();
-  mockServer.setOverride('getUltraSrtNcst', null);
-  mockServer.requests.length = 0;
-  return app;
-}
+import { fillWeatherCache, getTemperatureColor, launchWeather, pullToRefresh } from '../utils/weatherScreen';
 
 function launchOffline() {
   mockServer.setScenario('offline');
-  return launchApp({ isOnline: false });
+  return launchWeather({ isOnline: false });
 }
 
 describe('a relaunch', () => {
   test('shows the cached temperature in its first screen, before any response', async () => {
-    await fillCache();
+    await fillWeatherCache();
     setClock('2027-01-13T16:00');
     mockServer.setScenario('slow');
 
@@ -53,16 +32,16 @@ describe('a relaunch', () => {
   });
 
   test('requests nothing when nothing has been issued', async () => {
-    await fillCache();
+    await fillWeatherCache();
     setClock('2027-01-13T15:00');
 
-    await launchApp();
+    await launchWeather();
 
     expect(mockServer.requests).toEqual([]);
   });
 
   test('in airplane mode shows the cached values under the offline banner', async () => {
-    await fillCache();
+    await fillWeatherCache();
 
     await launchOffline();
 
@@ -72,10 +51,10 @@ describe('a relaunch', () => {
   });
 
   test('after the clock was set backwards requests the observation again', async () => {
-    await fillCache();
+    await fillWeatherCache();
     setClock('2027-01-10T09:00');
 
-    await launchApp();
+    await launchWeather();
 
     expect(screen.getByText('Observed 08:00')).toBeVisible();
   });
@@ -84,7 +63,7 @@ describe('a relaunch', () => {
 describe('offline the next morning, after a failed refetch', () => {
   beforeEach(async () => {
     setClock('2027-01-13T23:00');
-    await fillCache();
+    await fillWeatherCache();
     mockServer.setScenario('offline');
     await pullToRefresh(SEOGYO_DONG);
     setClock('2027-01-14T07:00');
@@ -108,9 +87,9 @@ describe('offline the next morning, after a failed refetch', () => {
 
 describe('while the app runs', () => {
   test('the next observation is requested when it is due', async () => {
-    await fillCache();
+    await fillWeatherCache();
 
-    await advanceTime(49 * 60_000);
+    await advanceTime(Date.parse('2027-01-13T15:40:01+09:00') - Date.now());
     await waitForRequests();
 
     expect(screen.getByText('Observed 15:00')).toBeVisible();
@@ -118,7 +97,7 @@ describe('while the app runs', () => {
   });
 
   test('nothing is requested in the background', async () => {
-    await fillCache();
+    await fillWeatherCache();
     await setAppState('background');
 
     await advanceTime(60 * 60_000);
@@ -128,7 +107,7 @@ describe('while the app runs', () => {
   });
 
   test('a return to the foreground follows the clock, also offline', async () => {
-    await fillCache();
+    await fillWeatherCache();
     await setAppState('background');
     mockServer.setScenario('offline');
     setClock('2027-01-14T07:00');
@@ -152,98 +131,40 @@ describe('while the app runs', () => {
   });
 });
 
-describe('a failure', () => {
-  test.each([
-    ['slow', 'The service is slow.'],
-    ['quota', 'Daily limit reached until midnight.'],
-    ['badKey', 'The service key was refused.'],
-    ['offline', 'Offline.'],
-  ])('in the %s scenario keeps the cache and names its cause', async (scenario, cause) => {
-    await fillCache();
-    setClock('2027-01-13T16:00');
-    mockServer.setScenario(scenario);
+describe('in the background', () => {
+  test('a network change requests nothing', async () => {
+    const { services } = await fillWeatherCache();
+    await setAppState('background');
+    setClock('2027-01-13T19:50');
 
-    await launchApp();
+    await act(async () => [false, true].forEach(services.network.setOnline));
+    await waitForRequests();
 
-    expect(screen.getByTestId('current-temperature')).toHaveTextContent('7°');
-    expect(screen.getByText(`${cause} Showing saved weather.`)).toBeVisible();
+    expect(mockServer.requests).toEqual([]);
   });
 
-  test('of everything, without a cache, offers Retry', async () => {
-    mockServer.setScenario('offline');
-    await launchApp();
-    expect(screen.getByText('Weather unavailable')).toBeVisible();
-    mockServer.setScenario('default');
+  test('a launch requests nothing until the user opens the app', async () => {
+    await setAppState('background');
+    await launchWeather();
+    await advanceTime(5000);
+    expect(mockServer.requests).toEqual([]);
 
-    await pressControl('Retry');
+    await setAppState('active');
 
     expect(await screen.findByText('Observed 14:00')).toBeVisible();
   });
 
-  test('of the mid-range service leaves the rest of the page', async () => {
-    mockServer.setScenario('serviceDown');
-    await launchApp();
+  test('an interrupted request is sent again on return, without a banner', async () => {
+    mockServer.setOverride('getUltraSrtNcst', neverRespond);
+    await renderApp({ areaCodes: [SEOGYO_DONG] });
+    await screen.findByTestId('step-strip');
+    await setAppState('background');
+    mockServer.setOverride('getUltraSrtNcst', null);
+
+    await setAppState('active');
+    await waitForRequests();
 
     expect(screen.getByText('Observed 14:00')).toBeVisible();
-    expect(screen.getByLabelText(/^Saturday 16 Jan/)).toBeVisible();
-    expect(screen.getByText('The long-range forecast is unavailable.')).toBeVisible();
-  });
-
-  test('of the observation leaves the forecast', async () => {
-    mockServer.setOverride('getUltraSrtNcst', closeConnection);
-    await launchApp();
-
-    expect(screen.getByTestId('current-temperature')).toHaveTextContent('—');
-    expect(screen.getByTestId('step-strip')).toBeVisible();
-  });
-
-  test('by quota suspends the requests until midnight, also after a relaunch', async () => {
-    mockServer.setScenario('quota');
-    await launchApp();
-    mockServer.setScenario('default');
-    setClock('2027-01-13T23:58');
-    await launchApp();
-    expect(countRequests('getUltraSrtNcst')).toBe(1);
-
-    setClock('2027-01-14T00:00');
-    await launchApp();
-
-    expect(screen.getByText('Observed Yesterday 23:00')).toBeVisible();
-  });
-});
-
-describe('pull to refresh', () => {
-  test('requests only the observation when everything is current', async () => {
-    await fillCache();
-
-    await pullToRefresh(SEOGYO_DONG);
-
-    expect(mockServer.requests.map(({ operation }) => operation)).toEqual(['getUltraSrtNcst']);
-  });
-
-  test('also requests what has failed', async () => {
-    mockServer.setScenario('serviceDown');
-    await fillCache();
-
-    await pullToRefresh(SEOGYO_DONG);
-
-    expect(WEATHER_OPERATIONS.filter(countRequests)).toEqual([
-      'getUltraSrtNcst',
-      'getMidLandFcst',
-      'getMidTa',
-    ]);
-  });
-
-  test.each([
-    [55, 1],
-    [60, 2],
-  ])('repeated after %i s makes %i requests in all', async (delaySeconds, expectedCount) => {
-    await fillCache();
-    await pullToRefresh(SEOGYO_DONG);
-    await advanceTime(delaySeconds * 1000);
-
-    await pullToRefresh(SEOGYO_DONG);
-
-    expect(countRequests('getUltraSrtNcst')).toBe(expectedCount);
+    expect(screen.queryByRole('alert')).toBeNull();
   });
 });

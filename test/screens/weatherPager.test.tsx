@@ -20,13 +20,15 @@ test('swiping shows the next area', async () => {
   await swipeToPage(1, 2);
 
   expect(screen.getByRole('heading', { name: /U-dong/ })).toBeVisible();
-  expect(screen.getByRole('slider', { name: 'Areas' })).toHaveAccessibilityValue({ text: 'Page 2 of 2' });
+  expect(screen.getByRole('adjustable', { name: 'Areas' })).toHaveAccessibilityValue({ text: 'Page 2 of 2' });
 });
 
 test('a screen reader turns the page with the indicator', async () => {
   await renderApp({ areaCodes: [SEOGYO_DONG, U_DONG] });
 
-  fireEvent(screen.getByRole('slider'), 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+  fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'increment' },
+  });
   await waitForRequests();
 
   expect(screen.getByRole('heading', { name: /U-dong/ })).toBeVisible();

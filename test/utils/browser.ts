@@ -1,7 +1,7 @@
 import type { Browser, Page } from 'playwright-core';
 
 import { launchChromium } from '../../scripts/chromium';
-import { launchPreview, openPreview, type PreviewOptions } from '../../scripts/preview';
+import { launchPreview, listConsoleProblems, openPreview, type PreviewOptions } from '../../scripts/preview';
 
 const serverUrl = process.env.PREVIEW_URL!;
 let browser: Browser;
@@ -9,7 +9,13 @@ let browser: Browser;
 beforeAll(async () => {
   browser = await launchChromium();
 });
-afterEach(() => Promise.all(browser.contexts().map((context) => context.close())));
+// Every test also fails on a warning or an error in the console.
+afterEach(async () => {
+  const contexts = browser.contexts();
+  const problems = await Promise.all(contexts.flatMap((context) => context.pages()).map(listConsoleProblems));
+  await Promise.all(contexts.map((context) => context.close()));
+  expect(problems.flat()).toEqual([]);
+});
 afterAll(() => browser.close());
 
 export function openApp(options: PreviewOptions = {}): Promise<Page> {

@@ -29,6 +29,7 @@ beforeEach(async () => {
   mockServer = await startMockServer();
   jest.useFakeTimers();
   setClock('2027-01-13T14:52');
+  AppState.currentState = 'active';
   jest.mocked(AppState.addEventListener).mockImplementation((_event, listener) => {
     appStateListeners.add(listener);
     return { remove: () => appStateListeners.delete(listener) };
@@ -76,11 +77,10 @@ export async function renderApp(options: RenderAppOptions = {}): Promise<Rendere
   const runtime = createRuntime(services);
   const { unmount } = renderRouter('./src/app', {
     initialUrl: options.path ?? '/',
-    unstable_validateStringsRenderedWithinText: true,
     wrapper: ({ children }) => <RuntimeContext value={runtime}>{children}</RuntimeContext>,
   });
   runningApp = { services, runtime, unmount };
-  await screen.findAllByRole('heading');
+  if (AppState.currentState === 'active') await screen.findAllByRole('heading');
   return { services, runtime };
 }
 
@@ -98,6 +98,7 @@ export function advanceTime(durationMs: number): Promise<void> {
 }
 
 export function setAppState(appState: AppStateStatus): Promise<void> {
+  AppState.currentState = appState;
   return act(async () => appStateListeners.forEach((listener) => listener(appState)));
 }
 

@@ -1,7 +1,15 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Dimensions, StyleSheet } from 'react-native';
 
-import { advanceTime, mockServer, waitForRequests } from './renderApp';
+import {
+  advanceTime,
+  mockServer,
+  renderApp,
+  type RenderAppOptions,
+  type RenderedApp,
+  waitForRequests,
+} from './renderApp';
+import { SEOGYO_DONG } from './userData';
 import { createKmaResponse } from '../../dev/mockServer/responses';
 
 export const WEATHER_OPERATIONS = [
@@ -51,4 +59,20 @@ export async function swipeToPage(index: number, pageCount: number): Promise<voi
   });
   await advanceTime(200);
   await waitForRequests();
+}
+
+/** Launches the app with 서교동 saved, and waits for its requests. */
+export async function launchWeather(options: RenderAppOptions = {}): Promise<RenderedApp> {
+  const app = await renderApp({ areaCodes: [SEOGYO_DONG], ...options });
+  await waitForRequests();
+  return app;
+}
+
+/** Loads the page with a temperature of 7°, then forgets the requests and the override. */
+export async function fillWeatherCache(): Promise<RenderedApp> {
+  setObservedValues({ T1H: '7' });
+  const app = await launchWeather();
+  mockServer.setOverride('getUltraSrtNcst', null);
+  mockServer.requests.length = 0;
+  return app;
 }

@@ -1,8 +1,13 @@
+import { HOUR_MS } from '@/domain/time';
+
 import type { ApiClient, ApiRequest } from '../client';
-import { ProviderError } from '../providerError';
+import { isProviderError, ProviderError } from '../providerError';
 
 export const POLLUTION_SERVICE = 'B552584/ArpltnInforInqireSvc';
 export const STATION_SERVICE = 'B552584/MsrstnInfoInqireSvc';
+
+/** All users share 500 requests a day, so a failed operation is not repeated automatically within this time. */
+export const FAILURE_DELAY_MS = HOUR_MS;
 
 /** The response version that has PM2.5 and each station's network. */
 export const READINGS_VERSION = '1.3';
@@ -25,7 +30,7 @@ export async function fetchPage<Item>(
   try {
     return await client.request({ ...request, params }, parseBody);
   } catch (error) {
-    if (error instanceof ProviderError && error.kind === 'noData') return [];
+    if (isProviderError(error, 'noData')) return [];
     throw error;
   }
 }

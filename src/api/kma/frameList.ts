@@ -1,6 +1,6 @@
 import type { ApiClient, ApiRequest } from '@/api/client';
 import { parseEnvelope } from '@/api/envelope';
-import { ProviderError, type ProviderErrorKind } from '@/api/providerError';
+import { isProviderError, ProviderError, type ProviderErrorKind } from '@/api/providerError';
 import { readText } from '@/api/rowFields';
 import { type CloudFrame, LOOP_FRAME_COUNT, sampleFrames, selectLoopFrames } from '@/domain/cloudFrames';
 import type { CloudProduct } from '@/domain/settings';
@@ -110,7 +110,7 @@ export async function fetchFrameList(
     if (frames.length === LOOP_FRAME_COUNT) return frames;
     return selectLoopFrames([...(await fetchPreviousDate()), ...frames], product);
   } catch (error) {
-    if (!(error instanceof ProviderError && DATE_ERROR_KINDS.includes(error.kind))) throw error;
+    if (!isProviderError(error, ...DATE_ERROR_KINDS)) throw error;
     const frames = await fetchPreviousDate();
     // Just after the rollover the previous date is current. Later, it would hide the failure behind an old loop.
     const isCurrent = frames.some(

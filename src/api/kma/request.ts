@@ -1,6 +1,6 @@
 import type { ApiClient, ApiRequest } from '@/api/client';
 import { type Envelope, parseEnvelope } from '@/api/envelope';
-import { ProviderError } from '@/api/providerError';
+import { isProviderError, ProviderError } from '@/api/providerError';
 import { readText, type Row } from '@/api/rowFields';
 import type { GridCell } from '@/domain/area';
 import { formatKst } from '@/domain/time';
@@ -38,7 +38,7 @@ export async function fetchFirstPublishedIssue<T>(
     try {
       return await fetchIssue(issueTime);
     } catch (error) {
-      if (!(error instanceof ProviderError && error.kind === 'noData')) throw error;
+      if (!isProviderError(error, 'noData')) throw error;
     }
   }
   throw new ProviderError('noData', `None of the ${issueTimes.length} requested issues is published.`);

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { Screen } from '@/components/ui/Screen';
 import { EmptyState } from '@/components/weather/EmptyState';
@@ -10,6 +11,7 @@ import { useSelectedPage } from '@/stores/selectedPage';
 export { ErrorBoundary } from '@/components/ui/ErrorBoundary';
 
 export default function WeatherScreen(): ReactElement {
+  const { width } = useWindowDimensions();
   const pageKeys = usePageKeys();
   const selectedKey = useSelectedPage((state) => state.areaKey);
   const selectedIndex = Math.max(pageKeys.indexOf(selectedKey ?? ''), 0);
@@ -19,7 +21,7 @@ export default function WeatherScreen(): ReactElement {
       {pageKeys.length === 0 ? (
         <EmptyState />
       ) : (
-        <WeatherPager key={pageKeys.join()} pageKeys={pageKeys} selectedIndex={selectedIndex} />
+        <WeatherPager key={`${width} ${pageKeys.join()}`} pageKeys={pageKeys} selectedIndex={selectedIndex} />
       )}
     </Screen>
   );

@@ -40,7 +40,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
-    paddingVertical: 7,
+    paddingVertical: 2,
+    minHeight: 32,
   },
   text: { flexShrink: 1 },
 });

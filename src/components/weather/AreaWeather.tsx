@@ -25,7 +25,8 @@ import { StepSection } from './StepSection';
 import { WeatherBanner } from './WeatherBanner';
 import { WeatherUnavailable } from './WeatherUnavailable';
 
-const BANNER_HEIGHT = 32;
+/** Two lines of text. */
+const BANNER_HEIGHT = 40;
 
 /** The scrolling content of one Weather page. */
 export function AreaWeather({ areaKey, area }: { areaKey: AreaKey; area: Area }): ReactElement {
@@ -94,6 +95,7 @@ const styles = StyleSheet.create({
   // The banner's space is always there, so a late failure does not move the temperature.
   bannerSlot: {
     minHeight: BANNER_HEIGHT,
+    marginBottom: -spacing.sm,
     marginHorizontal: -spacing.margin,
   },
   lines: { marginVertical: spacing.lg },

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
+import { createAdjustableProps } from '@/components/ui/adjustableProps';
 import { type AreaKey, CURRENT_LOCATION } from '@/domain/area';
 import { useMessages } from '@/i18n/language';
 import { weatherMessages } from '@/i18n/messages/weather';
@@ -18,18 +19,17 @@ interface PageIndicatorProps {
 export function PageIndicator({ pageKeys, selectedIndex, onSelect }: PageIndicatorProps): ReactElement {
   const { colors } = useTheme();
   const messages = useMessages(weatherMessages);
+
+  function turnPage(step: number): void {
+    if (selectedIndex + step in pageKeys) onSelect(selectedIndex + step);
+  }
+
   if (pageKeys.length === 1 && pageKeys[0] !== CURRENT_LOCATION) return <View style={styles.row} />;
   return (
     <View
-      accessible
-      role="slider"
+      {...createAdjustableProps(turnPage)}
       aria-label={messages.pages}
       aria-valuetext={messages.pagePosition(selectedIndex + 1, pageKeys.length)}
-      accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-      onAccessibilityAction={({ nativeEvent }) => {
-        const index = selectedIndex + (nativeEvent.actionName === 'increment' ? 1 : -1);
-        if (index in pageKeys) onSelect(index);
-      }}
       style={styles.row}
     >
       {pageKeys.map((areaKey, index) => {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { ProviderError } from '@/api/providerError';
+import { isProviderError } from '@/api/providerError';
 import { FailureBanner } from '@/components/ui/FailureBanner';
 import type { ResourceState } from '@/hooks/resource';
 import { useFailureCause } from '@/hooks/useFailureCause';
@@ -9,7 +9,7 @@ import { weatherMessages } from '@/i18n/messages/weather';
 
 /** An unpublished issue is not a fault: the previous issue stays, and an empty section explains itself. */
 function hasFault({ error }: ResourceState<unknown>): boolean {
-  return error !== null && !(error instanceof ProviderError && error.kind === 'noData');
+  return error !== null && !isProviderError(error, 'noData');
 }
 
 export function WeatherBanner({ resources }: { resources: ResourceState<unknown>[] }): ReactElement {

@@ -22,7 +22,7 @@ const WeatherPage = memo(function WeatherPage({ areaKey }: { areaKey: AreaKey })
 });
 
 interface WeatherPagerProps {
-  /** Must not change while the pager is mounted: a new list of pages needs a new `key`. */
+  /** The scroll offset follows neither a new list nor a new window width, so either needs a new `key`. */
   pageKeys: AreaKey[];
   selectedIndex: number;
 }

@@ -1,6 +1,6 @@
 import { getCondition } from '../condition';
-import { addDays, addMilliseconds, DAY_MS, getKstDate, type Instant, parseKstDate } from '../time';
-import type { DailyExtremes, ForecastSlot, MidLandForecast, MidOutlook } from '../weather';
+import { addDays, addMilliseconds, DAY_MS, getKstDate, HOUR_MS, type Instant, parseKstDate } from '../time';
+import type { DailyExtremes, ForecastSlot, MidLandForecast, MidOutlook, ShortForecast } from '../weather';
 import { type Outlook, sliceTimeline, summarizeSlots } from './timeline';
 
 const LAST_DAY_OFFSET = 10;
@@ -41,9 +41,25 @@ export function findExtremes(extremes: DailyExtremes[], date: string): DailyExtr
   };
 }
 
+/** Returns null unless the slots reach the last 3 hours, because a few early hours do not describe the rest. */
 function summarizeHalfDay(timeline: ForecastSlot[], start: Date): DayOutlook | null {
-  const slots = sliceTimeline(timeline, start, addMilliseconds(start, DAY_MS / 2));
-  return slots.length > 0 ? summarizeSlots(slots) : null;
+  const end = addMilliseconds(start, DAY_MS / 2);
+  const isCovered = sliceTimeline(timeline, addMilliseconds(end, -3 * HOUR_MS), end).length > 0;
+  return isCovered ? summarizeSlots(sliceTimeline(timeline, start, end)) : null;
+}
+
+/** Issues from 05:00 on drop today's minimum, and from 14:00 on the maximum. This keeps them from `previous`. */
+export function carryOverExtremes(
+  forecast: ShortForecast,
+  previous: ShortForecast | undefined,
+): ShortForecast {
+  const date = getKstDate(forecast.issuedAt);
+  if (!previous || getKstDate(previous.issuedAt) !== date) return forecast;
+  const issueDayExtremes = findExtremes([...forecast.extremes, ...previous.extremes], date);
+  return {
+    ...forecast,
+    extremes: [issueDayExtremes, ...forecast.extremes.filter((other) => other.date !== date)],
+  };
 }
 
 function convertMidOutlook(outlook: MidOutlook | null | undefined): DayOutlook | null {

@@ -1,35 +1,38 @@
 import { isPrecipitating } from '../condition';
 import { DAY_MS, getEpochMs, HOUR_MS, type Instant } from '../time';
 import { type ForecastSlot, type Observation, PTY_CODE } from '../weather';
+import { findCurrentPrecipitation } from './timeline';
 
 export type PrecipitationType = 'rain' | 'snow' | 'rainOrSnow';
 
-export type PrecipitationTiming = { type: PrecipitationType } & (
-  | { kind: 'starts'; at: string }
-  | { kind: 'stops'; at: string; resumesAt: string | null }
-  | { kind: 'continues'; hourCount: number }
-);
-
-const RAIN_CODES: number[] = [PTY_CODE.rain, PTY_CODE.shower, PTY_CODE.raindrops];
-const SNOW_CODES: number[] = [PTY_CODE.snow, PTY_CODE.flurries];
-
-function getPrecipitationType(sources: { ptyCode: number | null }[]): PrecipitationType {
-  const codes = sources.filter(isPrecipitating).flatMap(({ ptyCode }) => ptyCode ?? []);
-  if (codes.every((code) => RAIN_CODES.includes(code))) return 'rain';
-  return codes.every((code) => SNOW_CODES.includes(code)) ? 'snow' : 'rainOrSnow';
+interface PrecipitationStart {
+  type: PrecipitationType;
+  at: string;
 }
 
-/** Returns the observation or the current hour's slot if it has precipitation. A slot counts only when it is newer. */
-function findCurrentPrecipitation(
-  observation: Observation | undefined,
-  timeline: ForecastSlot[],
-  now: Instant,
-): Observation | ForecastSlot | undefined {
-  if (observation && isPrecipitating(observation)) return observation;
-  const observedAt = observation?.observedAt ?? '';
-  return timeline.find(
-    (slot) => getEpochMs(slot.at) <= getEpochMs(now) && slot.at > observedAt && isPrecipitating(slot),
-  );
+export type PrecipitationTiming =
+  | ({ kind: 'starts' } & PrecipitationStart)
+  | { kind: 'stops'; type: PrecipitationType; at: string; nextStart: PrecipitationStart | null }
+  | { kind: 'continues'; type: PrecipitationType; hourCount: number };
+
+const RAIN_CODES: (number | null)[] = [PTY_CODE.rain, PTY_CODE.shower, PTY_CODE.raindrops];
+const SNOW_CODES: (number | null)[] = [PTY_CODE.snow, PTY_CODE.flurries];
+
+function getPrecipitationType(sources: { ptyCode: number | null }[]): PrecipitationType {
+  if (sources.every(({ ptyCode }) => RAIN_CODES.includes(ptyCode))) return 'rain';
+  return sources.every(({ ptyCode }) => SNOW_CODES.includes(ptyCode)) ? 'snow' : 'rainOrSnow';
+}
+
+function takeWhilePrecipitating(slots: ForecastSlot[]): ForecastSlot[] {
+  const dryIndex = slots.findIndex((slot) => !isPrecipitating(slot));
+  return dryIndex === -1 ? slots : slots.slice(0, dryIndex);
+}
+
+function findStart(slots: ForecastSlot[]): PrecipitationStart | null {
+  const startIndex = slots.findIndex(isPrecipitating);
+  const firstSlot = slots[startIndex];
+  if (!firstSlot) return null;
+  return { type: getPrecipitationType(takeWhilePrecipitating(slots.slice(startIndex))), at: firstSlot.at };
 }
 
 /** Finds when precipitation starts or stops within 24 hours. Returns null when none is falling or forecast. */
@@ -46,14 +49,15 @@ export function findPrecipitationTiming(
   if (!lastSlot) return null;
 
   const current = findCurrentPrecipitation(observation, timeline, now);
-  const type = getPrecipitationType(current ? [current, ...slots] : slots);
   if (!current) {
-    const firstWetSlot = slots.find(isPrecipitating);
-    return firstWetSlot ? { kind: 'starts', type, at: firstWetSlot.at } : null;
+    const start = findStart(slots);
+    return start && { kind: 'starts', ...start };
   }
 
-  const firstDrySlot = slots.find((slot) => !isPrecipitating(slot));
-  if (!firstDrySlot) return { kind: 'continues', type, hourCount: Math.ceil(getLeadMs(lastSlot) / HOUR_MS) };
-  const nextWetSlot = slots.find((slot) => slot.at > firstDrySlot.at && isPrecipitating(slot));
-  return { kind: 'stops', type, at: firstDrySlot.at, resumesAt: nextWetSlot?.at ?? null };
+  const wetSlots = takeWhilePrecipitating(slots);
+  const type = getPrecipitationType([current, ...wetSlots]);
+  const [firstDrySlot, ...laterSlots] = slots.slice(wetSlots.length);
+  return firstDrySlot
+    ? { kind: 'stops', type, at: firstDrySlot.at, nextStart: findStart(laterSlots) }
+    : { kind: 'continues', type, hourCount: Math.ceil(getLeadMs(lastSlot) / HOUR_MS) };
 }

@@ -45,26 +45,29 @@ test('a slot hours away does not describe the current sky', () => {
   expect(findNearestSlot(createDrySlots('2027-01-10 18:00', 3), parseKst('2027-01-10 14:00'))).toBeNull();
 });
 
-describe('the current condition', () => {
-  const [overcastSlot, rainySlot] = createSlots('2027-01-10 14:00', [
-    { skyCode: 4 },
-    { skyCode: 4, ptyCode: 1 },
-  ]);
-  const dryObservation = createObservation('2027-01-10 14:00');
+describe('the current condition at 14:20', () => {
+  const now = parseKst('2027-01-10 14:20');
+  const rainyTimeline = createSlots('2027-01-10 14:00', [{ skyCode: 4, ptyCode: 1 }]);
 
   test('is the observed precipitation when there is any', () => {
-    expect(getCurrentCondition({ ...dryObservation, ptyCode: 3 }, overcastSlot)).toBe('snow');
+    expect(
+      getCurrentCondition(createObservation('2027-01-10 13:00', { ptyCode: 3 }), rainyTimeline, now),
+    ).toBe('snow');
   });
 
-  test('is the forecast sky when the observation is dry', () => {
-    expect(getCurrentCondition(dryObservation, rainySlot)).toBe('overcast');
+  test('is the forecast sky when this hour was observed dry', () => {
+    expect(getCurrentCondition(createObservation('2027-01-10 14:00'), rainyTimeline, now)).toBe('overcast');
+  });
+
+  test("is this hour's forecast precipitation when the dry observation is older", () => {
+    expect(getCurrentCondition(createObservation('2027-01-10 13:00'), rainyTimeline, now)).toBe('rain');
   });
 
   test('is the forecast precipitation without an observation', () => {
-    expect(getCurrentCondition(undefined, rainySlot)).toBe('rain');
+    expect(getCurrentCondition(undefined, rainyTimeline, now)).toBe('rain');
   });
 
   test('is unknown for a dry observation without a forecast', () => {
-    expect(getCurrentCondition(dryObservation, null)).toBeNull();
+    expect(getCurrentCondition(createObservation('2027-01-10 13:00'), [], now)).toBeNull();
   });
 });

@@ -39,14 +39,31 @@ export function findNearestSlot(timeline: ForecastSlot[], now: Instant): Forecas
   return nearestSlot && getDistanceMs(nearestSlot) <= MAX_NEAREST_SLOT_DISTANCE_MS ? nearestSlot : null;
 }
 
-/** The observation has no sky, so that comes from `nearestSlot`. An observed precipitation type takes precedence. */
+/**
+ * Returns what says that precipitation is falling now, if anything does: the observation, or else the current
+ * hour's slot when that is newer than a dry observation.
+ */
+export function findCurrentPrecipitation(
+  observation: Observation | undefined,
+  timeline: ForecastSlot[],
+  now: Instant,
+): Observation | ForecastSlot | undefined {
+  if (observation && isPrecipitating(observation)) return observation;
+  const observedAt = observation?.observedAt ?? '';
+  return timeline.find(
+    (slot) => getEpochMs(slot.at) <= getEpochMs(now) && slot.at > observedAt && isPrecipitating(slot),
+  );
+}
+
+/** The observation has no sky, so that comes from the nearest slot. */
 export function getCurrentCondition(
   observation: Observation | undefined,
-  nearestSlot: ForecastSlot | null,
+  timeline: ForecastSlot[],
+  now: Instant,
 ): Condition | null {
   return getCondition({
-    skyCode: nearestSlot?.skyCode ?? null,
-    ptyCode: observation?.ptyCode ?? nearestSlot?.ptyCode ?? null,
+    skyCode: findNearestSlot(timeline, now)?.skyCode ?? null,
+    ptyCode: findCurrentPrecipitation(observation, timeline, now)?.ptyCode ?? null,
   });
 }
 
