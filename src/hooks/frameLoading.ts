@@ -26,6 +26,7 @@ export function attachCachedImages(
 ): Promise<CloudFrame[]> {
   return Promise.all(
     frames.map(async (frame) => {
+      if (isFrameLoaded(frame)) return frame;
       const image = await frameCache.findFrame(frame.imageUri);
       return image ? attachImage(frame, image) : frame;
     }),

@@ -24,9 +24,9 @@ interface ImageProgress {
   product: CloudProduct;
   /** The loaded and the pending frames of the list. */
   listedFrames: CloudFrame[];
-  /** The last loop that loaded, which is shown while no listed frame is loaded. */
+  /** The last loop that loaded, which is shown until `listedFrames` adds a loaded frame to it. */
   savedFrames: CloudFrame[];
-  isComplete: boolean;
+  status: 'loading' | 'complete' | 'failed';
 }
 
 interface ImageRequest {
@@ -36,9 +36,31 @@ interface ImageRequest {
   signal: AbortSignal;
 }
 
-const NO_IMAGE_ERROR = new Error('No image of the frame list loaded.');
+const NO_IMAGE_ERROR = new Error('No new image of the frame list loaded.');
 
-/** Loads the images of `list`. Once it has one, the list replaces the saved loop, whose other images are deleted. */
+/** The newest listed image is sometimes not published yet. */
+const MAX_SKIPPED_NEWEST_COUNT = 1;
+
+function findFrame(frames: CloudFrame[], { imageUri }: CloudFrame): CloudFrame | undefined {
+  return frames.find((frame) => frame.imageUri === imageUri);
+}
+
+function hasNewImage(listedFrames: CloudFrame[], savedFrames: CloudFrame[]): boolean {
+  return listedFrames.some((frame) => isFrameLoaded(frame) && !findFrame(savedFrames, frame));
+}
+
+/**
+ * Whether no download succeeded and several of the newest frames are missing. Gaps before the newest loaded frame do
+ * not count, because every pass requests them again, also when the loop is up to date.
+ */
+function hasPassFailed(cachedFrames: CloudFrame[], loadedFrames: CloudFrame[]): boolean {
+  const downloadedCount = loadedFrames.length - cachedFrames.filter(isFrameLoaded).length;
+  const newestLoadedAt = loadedFrames.at(-1)?.validAt ?? '';
+  const missingNewestCount = cachedFrames.filter(({ validAt }) => validAt > newestLoadedAt).length;
+  return downloadedCount === 0 && missingNewestCount > MAX_SKIPPED_NEWEST_COUNT;
+}
+
+/** Loads the images of `list`. Once it has a new one, the list replaces the saved loop, whose other images are deleted. */
 async function loadImages(
   { dataCache, services: { frameCache } }: Runtime,
   { product, list, canDownload, signal }: ImageRequest,
@@ -46,30 +68,31 @@ async function loadImages(
 ): Promise<void> {
   const cacheKey = `frameLoop/${product}`;
   const savedList = dataCache.readEntry(cacheKey, frameListSchema) ?? [];
-  const cachedFrames = await attachCachedImages(frameCache, list);
-  const savedFrames = cachedFrames.some(isFrameLoaded)
-    ? []
-    : (await attachCachedImages(frameCache, savedList)).filter(isFrameLoaded);
+  const savedFrames = (await attachCachedImages(frameCache, savedList)).filter(isFrameLoaded);
+  const cachedFrames = await attachCachedImages(
+    frameCache,
+    list.map((frame) => findFrame(savedFrames, frame) ?? frame),
+  );
 
-  function reportProgress(listedFrames: CloudFrame[], isComplete = false): void {
-    if (!signal.aborted) onProgress({ product, listedFrames, savedFrames, isComplete });
+  function reportProgress(listedFrames: CloudFrame[], status: ImageProgress['status'] = 'loading'): void {
+    if (!signal.aborted) onProgress({ product, listedFrames, savedFrames, status });
   }
 
   reportProgress(cachedFrames);
   if (!canDownload) return;
   const loadedFrames = await downloadMissingImages(frameCache, cachedFrames, signal, reportProgress);
-  reportProgress(loadedFrames, true);
-  if (signal.aborted || loadedFrames.length === 0) return;
+  const hasFailed = hasPassFailed(cachedFrames, loadedFrames);
+  reportProgress(loadedFrames, hasFailed ? 'failed' : 'complete');
+  if (signal.aborted || hasFailed || !hasNewImage(loadedFrames, savedFrames)) return;
 
   dataCache.writeEntry(cacheKey, list);
-  for (const { imageUri } of savedList) {
-    if (!list.some((frame) => frame.imageUri === imageUri)) frameCache.deleteFrame(imageUri);
+  for (const frame of savedList) {
+    if (!findFrame(list, frame)) frameCache.deleteFrame(frame.imageUri);
   }
 }
 
-function selectShownFrames(progress: ImageProgress | null): CloudFrame[] {
-  if (!progress) return [];
-  return progress.listedFrames.some(isFrameLoaded) ? progress.listedFrames : progress.savedFrames;
+function selectShownFrames({ listedFrames, savedFrames }: ImageProgress): CloudFrame[] {
+  return hasNewImage(listedFrames, savedFrames) ? listedFrames : savedFrames;
 }
 
 /** Returns the loop of `product`. Lists and images are requested only while `isEnabled`. */
@@ -109,10 +132,11 @@ export function useFrameLoop(product: CloudProduct, isEnabled: boolean): FrameLo
     [frameCache],
   );
 
-  const hasNoImage = progress !== null && progress.isComplete && progress.listedFrames.length === 0;
+  const status = progress?.status ?? 'loading';
+  const hasNoImage = status === 'failed' || (status === 'complete' && progress?.listedFrames.length === 0);
   return {
-    frames: selectShownFrames(progress),
-    isLoading: isFetching || !progress?.isComplete,
+    frames: progress ? selectShownFrames(progress) : [],
+    isLoading: isFetching || status === 'loading',
     error: error ?? (hasNoImage ? NO_IMAGE_ERROR : null),
     retry: () => void refetch(),
     discardFrame,

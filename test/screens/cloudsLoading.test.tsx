@@ -190,6 +190,11 @@ describe('with a cached loop', () => {
   test.each([
     ['the network is blocked', '2027-01-13T15:00', () => mockServer.setScenario('offline')],
     [
+      'the list overlaps the loop and its new images fail',
+      '2027-01-13T15:22',
+      () => mockServer.setOverride('images', closeConnection),
+    ],
+    [
       'the list works and its images fail',
       '2027-01-13T16:30',
       () => mockServer.setOverride('images', sendHtml),

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
+import { createAdjustableProps } from '@/components/ui/adjustableProps';
 import { playSelectionHaptic } from '@/components/ui/haptics';
 import { useTheme } from '@/theme/theme';
 import { MIN_TOUCH_SIZE } from '@/theme/tokens';
@@ -12,12 +13,12 @@ interface FrameSliderProps {
   valueText: string;
   /** One element a tick: whether its frame can be shown yet. */
   readyFlags: boolean[];
+  /** −1 while the shown frame has no tick. */
   currentIndex: number;
   onSeek: (index: number) => void;
 }
 
 const TICK_WIDTH = 2;
-const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /** A row of ticks that the user taps or drags along, with a haptic at each step. */
 export function FrameSlider({
@@ -41,9 +42,9 @@ export function FrameSlider({
     seekIndex(Math.round(Math.min(Math.max(x / width, 0), 1) * lastIndex));
   }
 
-  function stepIndex(isForward: boolean): void {
+  function stepIndex(step: number): void {
     seekIndex(
-      isForward
+      step > 0
         ? readyFlags.indexOf(true, currentIndex + 1)
         : readyFlags.slice(0, currentIndex).lastIndexOf(true),
     );
@@ -66,16 +67,12 @@ export function FrameSlider({
   return (
     <GestureDetector gesture={drag}>
       <View
-        accessible
-        // iOS does not give `role="slider"` the adjustable trait.
-        accessibilityRole="adjustable"
+        {...createAdjustableProps(stepIndex)}
         aria-label={label}
         aria-valuemin={1}
         aria-valuemax={readyFlags.length}
-        aria-valuenow={currentIndex + 1}
+        aria-valuenow={Math.max(currentIndex + 1, 1)}
         aria-valuetext={valueText}
-        accessibilityActions={ADJUST_ACTIONS}
-        onAccessibilityAction={({ nativeEvent }) => stepIndex(nativeEvent.actionName === 'increment')}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
         style={styles.track}
       >

@@ -1,10 +1,11 @@
-import { type ReactElement, useCallback, useState } from 'react';
+import type { ReactElement } from 'react';
 
 import { isFrameLoaded } from '@/hooks/frameLoading';
 import type { FrameLoop } from '@/hooks/useFrameLoop';
 
 import { FrameViewer } from './FrameViewer';
 import { PlayerControls } from './PlayerControls';
+import { useDecodedFrames } from './useDecodedFrames';
 import type { FullScreen } from './useFullScreen';
 import { usePlayback } from './usePlayback';
 
@@ -16,30 +17,24 @@ interface PlayerProps extends FullScreen {
 
 /** Holds the playback state, so that advancing a frame renders nothing outside it. */
 export function Player({ loop, isVisible, isFullScreen, toggleFullScreen }: PlayerProps): ReactElement {
-  const [decodedUris, setDecodedUris] = useState<string[]>([]);
-  const updateDecodedUris = useCallback((imageUri: string, isDecoded: boolean) => {
-    setDecodedUris((uris) => [...uris.filter((uri) => uri !== imageUri), ...(isDecoded ? [imageUri] : [])]);
-  }, []);
-
-  // A frame joins the playback once its view has decoded it, so no step shows a blank image.
   const loadedFrames = loop.frames.filter(isFrameLoaded);
-  const decodedFrames = loadedFrames.filter(({ imageUri }) => decodedUris.includes(imageUri));
-  const playableFrames = decodedFrames.length > 0 ? decodedFrames : loadedFrames.slice(-1);
+  const { mountedFrames, playableFrames, isReplacingLoop, updateDecodeState } =
+    useDecodedFrames(loadedFrames);
   const playback = usePlayback(playableFrames, isVisible);
 
   return (
     <>
       <FrameViewer
-        frames={loadedFrames}
+        frames={mountedFrames}
         currentFrame={playback.currentFrame}
         onTap={toggleFullScreen}
-        onDecodeChange={updateDecodedUris}
+        onDecodeChange={updateDecodeState}
         onDecodeError={loop.discardFrame}
       />
       <PlayerControls
         frames={loop.frames}
         playableFrames={playableFrames}
-        isLoading={loop.isLoading}
+        isLoading={loop.isLoading || isReplacingLoop}
         playback={playback}
         onExitFullScreen={isFullScreen ? toggleFullScreen : undefined}
       />
