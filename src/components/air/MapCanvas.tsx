@@ -17,6 +17,8 @@ import { PositionMarker } from './PositionMarker';
 
 /** Separates stations that are 1 km apart by more than a marker's diameter. */
 const MAX_SCALE = 32;
+/** The whole-map bitmap keeps its unzoomed resolution, at which the strokes for a higher zoom would vanish. */
+const MAX_BASE_LAYER_SCALE = 4;
 const WHOLE_MAP = { x: 0, y: 0, width: MAP_WIDTH_KM, height: MAP_HEIGHT_KM };
 const ULLEUNGDO = getMapPoint({ lat: 37.5, lon: 130.87 });
 /** Too small for the outlines, so it is a dot of fixed size. */
@@ -47,6 +49,7 @@ export function MapCanvas({
     ({ x, y }: Point) => onTap({ x: x / pointsPerKm, y: y / pointsPerKm }),
     [onTap, pointsPerKm],
   );
+  const baseLayerScale = Math.min(transform.scale, MAX_BASE_LAYER_SCALE);
   const anchorProps = { pointsPerKm, zoomScale };
 
   return (
@@ -62,8 +65,8 @@ export function MapCanvas({
         region={WHOLE_MAP}
         width={MAP_WIDTH_KM * pointsPerKm}
         markerGroups={markerGroups}
-        zoomScale={transform.scale}
-        kmPerPoint={1 / (pointsPerKm * transform.scale)}
+        zoomScale={baseLayerScale}
+        kmPerPoint={1 / (pointsPerKm * baseLayerScale)}
       />
       {transform.scale > MIN_SCALE && (
         <MapDetail

@@ -21,7 +21,8 @@ interface MapDetailProps {
 
 /**
  * Covers the visible part of the zoomed map with a drawing at screen resolution, because a phone scales an SVG
- * view as a bitmap. Its own scale cancels the zoom, so its surface has the same size at every zoom.
+ * view as a bitmap. Its own scale cancels the zoom, so its surface has the same size at every zoom. It is opaque,
+ * so that the larger markers of the whole-map layer do not show through.
  */
 export const MapDetail = memo(function MapDetail(props: MapDetailProps): ReactElement {
   const { viewport, transform, pointsPerKm, markerGroups } = props;
@@ -43,6 +44,7 @@ export const MapDetail = memo(function MapDetail(props: MapDetailProps): ReactEl
   ];
   return (
     <View
+      testID="map-detail"
       style={[styles.surface, { width, height, backgroundColor: colors.background, transform: placement }]}
     >
       <MapDrawing

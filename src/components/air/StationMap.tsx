@@ -1,8 +1,9 @@
 import { type ReactElement, useCallback, useMemo, useState } from 'react';
-import { type AccessibilityActionEvent, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { StaleContent } from '@/components/ui/StaleContent';
 import { Text } from '@/components/ui/Text';
+import { createAdjustableProps } from '@/components/ui/adjustableProps';
 import type { Size } from '@/components/ui/zoomGeometry';
 import { GRADES } from '@/domain/air/grades';
 import {
@@ -36,7 +37,6 @@ import { StationRow } from './StationRow';
 
 /** The summary and a footer of three lines. It is fixed, so that a selection does not resize the map. */
 const PANEL_HEIGHT = READING_SUMMARY_HEIGHT + 60;
-const STEP_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 const SEOUL_CITY_HALL = { lat: 37.566, lon: 126.978 };
 
 /** The worst grade comes last, so that it is drawn on top. */
@@ -87,11 +87,9 @@ export function StationMap({ readings }: { readings: AirReading[] | undefined })
     ]);
 
   /** A screen reader's swipes step through the stations by their distance from the user's area. */
-  function stepSelection({ nativeEvent }: AccessibilityActionEvent): void {
+  function stepSelection(step: number): void {
     const sortedMarkers = sortMarkersByDistance(markers, areaPoint);
-    const index =
-      sortedMarkers.findIndex((marker) => marker === selected) +
-      (nativeEvent.actionName === 'increment' ? 1 : -1);
+    const index = sortedMarkers.findIndex((marker) => marker === selected) + step;
     setSelectedName((sortedMarkers[index] ?? selected)?.reading.stationName);
   }
 
@@ -99,13 +97,10 @@ export function StationMap({ readings }: { readings: AirReading[] | undefined })
     <>
       <StaleContent isStale={hour !== null && isReadingStale(hour, now)}>
         <View
-          accessible
-          role="slider"
+          {...createAdjustableProps(stepSelection)}
           aria-label={joinPhrases([messages.mapLabel, ...gradeCounts, timeText])}
           aria-valuetext={selectionText}
           accessibilityHint={messages.mapStepHint}
-          accessibilityActions={STEP_ACTIONS}
-          onAccessibilityAction={stepSelection}
           onLayout={({ nativeEvent }) => setViewport(nativeEvent.layout)}
           style={styles.map}
         >
@@ -148,6 +143,6 @@ const styles = StyleSheet.create({
   // Large text scrolls here instead of squeezing the map.
   panel: { flexGrow: 0, maxHeight: '28%' },
   panelContent: { flexGrow: 1, paddingHorizontal: spacing.margin },
-  summary: { flexGrow: 1, justifyContent: 'center', minHeight: READING_SUMMARY_HEIGHT },
+  summary: { flexGrow: 1, justifyContent: 'center' },
   footer: { marginTop: 0 },
 });
