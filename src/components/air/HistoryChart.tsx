@@ -79,7 +79,7 @@ export function HistoryChart({ pollutant, hours, now }: HistoryChartProps): Reac
             color="secondaryText"
             align={align}
             maxScale={1.3}
-            style={styles.axisLabel}
+            style={align !== 'center' && styles.outerAxisLabel}
           >
             {hour && formatTime(hour.measuredAt, now, language)}
           </Text>
@@ -100,5 +100,5 @@ const styles = StyleSheet.create({
   },
   bars: { flexDirection: 'row', alignItems: 'flex-end', gap: 3, height: CHART_HEIGHT },
   axis: { flexDirection: 'row' },
-  axisLabel: { flex: 1 },
+  outerAxisLabel: { flex: 1 },
 });

@@ -59,13 +59,13 @@ function StationCard({ reading, distanceText, timeText }: StationCardProps): Rea
             {distanceText}
           </Text>
         </View>
-        <View>
+        <View style={styles.grade}>
           {/* The English words are up to three times as wide as the Korean ones. */}
           <Text variant={language === 'ko' ? 'figure' : 'row'} color={getGradeColor(reading.grade)}>
             {gradeText}
           </Text>
           {gas && (
-            <Text variant="caption" color="secondaryText" align="right">
+            <Text variant="caption" color="secondaryText">
               {dueTo(shortNames[gas])}
             </Text>
           )}
@@ -141,6 +141,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
   },
   name: { flexShrink: 1 },
+  grade: { flexGrow: 1, alignItems: 'flex-end' },
   particulates: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.lg },
   particulate: { flex: 1, gap: 2 },
   figure: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
