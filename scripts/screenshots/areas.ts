@@ -44,7 +44,7 @@ export const areasShots: Shot[] = [
   {
     name: 'search-address',
     path: '/search',
-    prepare: typeQuery({ ko: '양평군 양서면 양수리', en: 'changwon 12' }),
+    prepare: typeQuery({ ko: '양평군 양서면 양수리', en: 'Mapo-gu Yanghwa-ro 45' }),
   },
   { name: 'search-no-match', path: '/search', prepare: typeQuery({ ko: '뉴욕', en: 'tokyo' }) },
   { name: 'search-duplicate', path: '/search', areaCodes: THREE_AREAS, prepare: pressSeogyoDong },

@@ -7,7 +7,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import type { Area } from '@/domain/area';
 import { findMatchingAlias, getMatchLength } from '@/domain/search/highlight';
 import { useAddArea } from '@/hooks/areaActions';
-import { formatParentNames, getAreaNames } from '@/i18n/areaNames';
+import { formatParentNames, getAreaNames, preventSuffixBreaks } from '@/i18n/areaNames';
 import { useLanguage, useMessages } from '@/i18n/language';
 import { areaMessages } from '@/i18n/messages/areas';
 import { joinPhrases } from '@/i18n/phrases';
@@ -18,13 +18,6 @@ interface AreaResultRowProps {
   area: Area;
   /** Its match is underlined. A browsed row has no query, and leaves the parent names to the header. */
   query?: string;
-}
-
-const WORD_JOINER = '\u2060';
-
-/** Keeps Sujeong-gu on one line. The fonts need no glyph for a word joiner, unlike a non-breaking hyphen. */
-function preventHyphenBreaks(text: string): string {
-  return text.replaceAll('-', `-${WORD_JOINER}`);
 }
 
 /** An area in the search results or in the list of its district. Pressing it saves the area. */
@@ -55,7 +48,7 @@ export const AreaResultRow = memo(function AreaResultRow({
         <View style={styles.title}>
           <Text variant="row">
             <NativeText style={styles.match}>{neighbourhood.slice(0, matchLength)}</NativeText>
-            {neighbourhood.slice(matchLength)}
+            {preventSuffixBreaks(neighbourhood.slice(matchLength))}
           </Text>
           {alias && (
             <Text variant="secondary" color="secondaryText" style={styles.match}>
@@ -65,7 +58,7 @@ export const AreaResultRow = memo(function AreaResultRow({
         </View>
         {query !== '' && (
           <Text variant="secondary" color="secondaryText">
-            {preventHyphenBreaks(formatParentNames(area, language))}
+            {preventSuffixBreaks(formatParentNames(area, language))}
           </Text>
         )}
       </View>

@@ -5,6 +5,7 @@ import { Text } from '@/components/ui/Text';
 import type { AreaKey } from '@/domain/area';
 import { formatTemperature } from '@/domain/temperature';
 import { useBadgeToggle } from '@/hooks/useBadgeToggle';
+import { preventSuffixBreaks } from '@/i18n/areaNames';
 import { useMessages } from '@/i18n/language';
 import { areaMessages } from '@/i18n/messages/areas';
 import { joinPhrases } from '@/i18n/phrases';
@@ -49,12 +50,12 @@ export function ManagedRow(props: PropsWithChildren<ManagedRowProps>): ReactElem
         style={styles.texts}
       >
         <View style={styles.line}>
-          <Text variant="row">{name}</Text>
+          <Text variant="row">{preventSuffixBreaks(name)}</Text>
           {temperature && <Text color="secondaryText">{temperature}</Text>}
         </View>
         <View style={styles.line}>
           <Text variant="secondary" color="secondaryText">
-            {detail}
+            {preventSuffixBreaks(detail)}
           </Text>
           {badgeNote && <Text variant="secondary">{badgeNote}</Text>}
         </View>

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { preventSuffixBreaks } from '@/i18n/areaNames';
 import { joinPhrases } from '@/i18n/phrases';
 
 interface SettingRowProps {
@@ -24,7 +25,7 @@ export function SettingRow({ label, value, href }: SettingRowProps): ReactElemen
         </Text>
       ) : null}
       <Text variant="row" color={href ? 'text' : 'secondaryText'}>
-        {value}
+        {preventSuffixBreaks(value)}
       </Text>
     </>
   );
