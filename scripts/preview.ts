@@ -24,6 +24,9 @@ const phones = {
 const BUNDLE_TIMEOUT_MS = 170_000;
 const ACTION_TIMEOUT_MS = 20_000;
 
+/** Chromium reports each failed request, and Reanimated that reduced motion is on. */
+const EXPECTED_NOTICE_PATTERN = /^(Failed to load resource|\[Reanimated\] Reduced motion setting)/;
+
 /** Loads the app again in `page`, which keeps its storage, as a relaunch does. */
 export async function launchPreview(page: Page, serverUrl: string, options: PreviewOptions): Promise<void> {
   const url = new URL(options.path ?? '/', serverUrl);
@@ -72,11 +75,11 @@ export async function openPreview(
   return page;
 }
 
-/** Lists the page's uncaught errors and console warnings, without Chromium's own notes on failed requests. */
+/** Lists the page's uncaught errors and console warnings. */
 export async function listConsoleProblems(page: Page): Promise<string[]> {
   const texts = (await page.consoleMessages())
     .filter((message) => ['warning', 'error'].includes(message.type()))
     .map((message) => message.text())
-    .filter((text) => !text.startsWith('Failed to load resource'));
+    .filter((text) => !EXPECTED_NOTICE_PATTERN.test(text));
   return [...texts, ...(await page.pageErrors()).map(({ message }) => message)];
 }

@@ -39,5 +39,5 @@ export function SegmentedControl<Value extends string>(props: SegmentedControlPr
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
-  option: { alignItems: 'center', paddingHorizontal: spacing.md - 2 },
+  option: { alignItems: 'center', paddingHorizontal: spacing.md - 2, paddingVertical: spacing.xs },
 });
