@@ -21,8 +21,8 @@ export function formatAreaName(area: Area, language: Language): string {
 
 /**
  * Adds a word joiner so that the short suffix of Sujeong-gu or 1-ga does not wrap alone. Use it for displayed text
- * only. A long name can still wrap before -dong or -myeon, which large text needs.
+ * only. A long name can still wrap before -do, -dong or -myeon, which large text needs.
  */
 export function preventSuffixBreaks(text: string): string {
-  return text.replace(/-(?=(?:do|si|gun?|ga)\b)/g, '-\u2060');
+  return text.replace(/-(?=(?:si|gun?|ga)\b)/g, '-\u2060');
 }

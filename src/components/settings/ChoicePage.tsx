@@ -6,6 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { navigateBack } from '@/components/ui/navigateBack';
 import type { Settings } from '@/domain/settings';
+import { preventSuffixBreaks } from '@/i18n/areaNames';
 import { joinPhrases } from '@/i18n/phrases';
 import { updateSettings, useSettings } from '@/stores/settings';
 import { spacing } from '@/theme/tokens';
@@ -54,7 +55,7 @@ export function ChoicePage<Name extends keyof Settings>(
             </OptionLabel>
             {detail ? (
               <Text variant="secondary" color="secondaryText">
-                {detail}
+                {preventSuffixBreaks(detail)}
               </Text>
             ) : null}
           </Touchable>
