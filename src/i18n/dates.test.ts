@@ -11,7 +11,7 @@ test('the weekday is that of the KST date', () => {
 
 test.each([
   ['2027-01-10T00:00+09:00', '00:00'],
-  ['2027-01-09T23:00+09:00', 'Yesterday 23:00'],
+  ['2027-01-09T23:00+09:00', 'yesterday 23:00'],
   ['2027-01-07T23:00+09:00', '7 Jan 23:00'],
 ])('the time %s is shown as %s', (instant, expected) => {
   expect(formatTime(instant, now, 'en')).toBe(expected);

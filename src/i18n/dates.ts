@@ -71,10 +71,10 @@ export function formatHour(instant: Instant, language: Language): string {
   return language === 'ko' ? `${getKstHour(instant)}시` : formatKst(instant, 'HH:00');
 }
 
-/** `14:00` for an instant of today. Another day is named first: `Yesterday 23:00`, `13 Oct 23:00`. */
+/** `14:00` for an instant of today. Another day is named first: `yesterday 23:00`, `13 Oct 23:00`. */
 export function formatTime(instant: Instant, now: Instant, language: Language): string {
   const time = formatKst(instant, 'HH:mm');
   const date = getKstDate(instant);
   if (date === getKstDate(now)) return time;
-  return `${formatRelativeDay(date, now, language) ?? formatDate(date, language)} ${time}`;
+  return `${formatRelativeDay(date, now, language)?.toLowerCase() ?? formatDate(date, language)} ${time}`;
 }

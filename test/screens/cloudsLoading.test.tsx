@@ -215,7 +215,7 @@ describe('with a cached loop', () => {
   test('it is labelled with its update time after 3 hours', async () => {
     await relaunchWithFault('2027-01-14T09:00', () => mockServer.setScenario('offline'));
 
-    expect(screen.getByText('Updated Yesterday 14:45')).toBeVisible();
+    expect(screen.getByText('Updated yesterday 14:45')).toBeVisible();
   });
 
   test('Retry replaces it once the network works again', async () => {

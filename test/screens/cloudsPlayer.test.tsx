@@ -212,6 +212,6 @@ test('at night the visible product shows the last daylight frames and says so', 
 
   await openClouds('vis');
 
-  expect(screen.getByLabelText('Yesterday 17:30, 9 h 30 min ago')).toBeVisible();
+  expect(screen.getByLabelText('yesterday 17:30, 9 h 30 min ago')).toBeVisible();
   expect(screen.getByText('Night: showing the last daylight frames.')).toBeVisible();
 });

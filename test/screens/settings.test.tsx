@@ -93,7 +93,7 @@ test('a source shows when its data last arrived, in an earlier launch too', asyn
 
   await renderApp({ path: '/settings/sources' });
 
-  expect(screen.getByLabelText(/^Current weather, Yesterday 14:5\d$/)).toBeVisible();
+  expect(screen.getByLabelText(/^Current weather, yesterday 14:5\d$/)).toBeVisible();
 });
 
 test('a source that was never requested says so', async () => {

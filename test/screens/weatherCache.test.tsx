@@ -72,7 +72,7 @@ describe('offline the next morning, after a failed refetch', () => {
 
   test('the temperature is greyed, with its time', () => {
     expect(getTemperatureColor()).toBe(palettes.dark.secondaryText);
-    expect(screen.getByText('Updated Yesterday 22:00')).toBeVisible();
+    expect(screen.getByText('Updated yesterday 22:00')).toBeVisible();
   });
 
   test('past steps are gone', () => {

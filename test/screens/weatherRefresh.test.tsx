@@ -93,7 +93,7 @@ describe('a failure', () => {
     setClock('2027-01-14T00:00');
     await launchWeather();
 
-    expect(screen.getByText('Observed Yesterday 23:00')).toBeVisible();
+    expect(screen.getByText('Observed yesterday 23:00')).toBeVisible();
   });
 });
 

@@ -5,11 +5,6 @@ import type { MissingReason } from '@/domain/air/readings';
 
 import { defineMessages } from '../language';
 
-/** For a time such as `Yesterday 14:00` inside a phrase. */
-function lowerCaseFirst(text: string): string {
-  return text.charAt(0).toLowerCase() + text.slice(1);
-}
-
 export const airMessages = defineMessages({
   en: {
     grades: { 1: 'Good', 2: 'Moderate', 3: 'Unhealthy', 4: 'Very unhealthy' } as Record<Grade, string>,
@@ -49,7 +44,7 @@ export const airMessages = defineMessages({
       other: 'Unavailable',
     } as Record<MissingReason, string>,
     separator: ', ',
-    measuredAt: (time: string) => `Measured ${lowerCaseFirst(time)}`,
+    measuredAt: (time: string) => `Measured ${time}`,
     stationTitle: (name: string) => `${name} station`,
 
     views: { list: 'List', map: 'Map' },
@@ -62,7 +57,7 @@ export const airMessages = defineMessages({
     stationsUnavailable: 'Could not load the station locations.',
     noNearestStation: 'No station is reporting dust right now.',
     dustForecast: 'Dust forecast',
-    issuedAt: (time: string) => `Issued ${lowerCaseFirst(time)}`,
+    issuedAt: (time: string) => `Issued ${time}`,
     forecastUnavailable: 'Could not load the dust forecast.',
     provinceAverages: 'Province averages',
     dueTo: (pollutantName: string) => `due to ${pollutantName}`,
