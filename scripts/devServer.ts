@@ -50,7 +50,7 @@ export async function startDevServer(extraArguments: string[] = []): Promise<Dev
     },
   );
   const exit = once(child, 'exit');
-  async function stop(): Promise<void> {
+  async function stopServer(): Promise<void> {
     child.kill();
     await exit;
   }
@@ -58,8 +58,8 @@ export async function startDevServer(extraArguments: string[] = []): Promise<Dev
   try {
     await waitForServer(url);
   } catch (error) {
-    await stop();
+    await stopServer();
     throw error;
   }
-  return { url, stop };
+  return { url, stop: stopServer };
 }

@@ -24,21 +24,20 @@ interface IconSpecification {
   fileName: string;
   sizePx: number;
   eaveScale: number;
-  /** The corner radius of the black background in view box units, or null for no background. */
-  cornerRadius: number | null;
+  /** An opaque icon has a black background. The App Store refuses one with an alpha channel. */
+  isOpaque: boolean;
 }
 
 const ICONS: IconSpecification[] = [
-  { fileName: 'icon.png', sizePx: 1024, eaveScale: 1, cornerRadius: 0 },
+  { fileName: 'icon.png', sizePx: 1024, eaveScale: 1, isOpaque: true },
   // Android shows the central 72 of 108 dp, so this scale matches icon.png and stays in the 66 dp safe zone.
-  { fileName: 'adaptive-icon.png', sizePx: 1024, eaveScale: 72 / 108, cornerRadius: null },
-  { fileName: 'splash-icon.png', sizePx: 1024, eaveScale: 1, cornerRadius: null },
-  { fileName: 'favicon.png', sizePx: 48, eaveScale: 1.15, cornerRadius: 224 },
+  { fileName: 'adaptive-icon.png', sizePx: 1024, eaveScale: 72 / 108, isOpaque: false },
+  { fileName: 'splash-icon.png', sizePx: 1024, eaveScale: 1, isOpaque: false },
 ];
 
-function createSvg({ sizePx, eaveScale, cornerRadius }: IconSpecification): string {
+function createSvg({ sizePx, eaveScale, isOpaque }: IconSpecification): string {
   const centre = VIEW_BOX_SIZE / 2;
-  const background = cornerRadius === null ? '' : `<rect width="100%" height="100%" rx="${cornerRadius}" />`;
+  const background = isOpaque ? '<rect width="100%" height="100%" />' : '';
   return `
     <svg width="${sizePx}" height="${sizePx}" viewBox="0 0 ${VIEW_BOX_SIZE} ${VIEW_BOX_SIZE}">
       ${background}
@@ -52,11 +51,9 @@ async function generateIcons(): Promise<void> {
     const page = await browser.newPage();
     for (const icon of ICONS) {
       await page.setContent(createSvg(icon));
-      // The App Store refuses an icon with an alpha channel, so the full-bleed icon keeps the page's background.
-      const omitBackground = icon.cornerRadius !== 0;
       await page
         .locator('svg')
-        .screenshot({ path: path.join(OUTPUT_DIRECTORY, icon.fileName), omitBackground });
+        .screenshot({ path: path.join(OUTPUT_DIRECTORY, icon.fileName), omitBackground: !icon.isOpaque });
     }
   } finally {
     await browser.close();

@@ -60,8 +60,8 @@ export async function createPreviewPage(
   );
   // Fast Refresh would reload the page in the middle of a test.
   await page.routeWebSocket(/.*/, () => {});
-  const session = await page.context().newCDPSession(page);
-  await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
   return page;
 }
 

@@ -60,7 +60,7 @@ const PRECIPITATION_MOISTURE = 0.55;
 const SCENARIO_HOURS = 30;
 const SCENARIO_FADE_HOURS = 12;
 
-function clamp(value: number, min: number, max: number): number {
+function clampNumber(value: number, min: number, max: number): number {
   return Math.min(max, Math.max(min, value));
 }
 
@@ -86,8 +86,8 @@ function applyScenarioMoisture(moisture: number, time: Instant, { now, scenario 
   const [firstHour, lastHour] = precipitationHours;
   const hour = (getEpochMs(time) - floorToKstInterval(now, HOUR_MS).getTime()) / HOUR_MS;
   const hoursInside = Math.min(hour - firstHour, lastHour - hour) + 0.5; // Negative outside the period.
-  const scenarioMoisture = clamp(PRECIPITATION_MOISTURE + hoursInside * 0.09, -0.2, 0.9);
-  const weight = clamp(1 - (Math.abs(hour) - SCENARIO_HOURS) / SCENARIO_FADE_HOURS, 0, 1);
+  const scenarioMoisture = clampNumber(PRECIPITATION_MOISTURE + hoursInside * 0.09, -0.2, 0.9);
+  const weight = clampNumber(1 - (Math.abs(hour) - SCENARIO_HOURS) / SCENARIO_FADE_HOURS, 0, 1);
   return weight * scenarioMoisture + (1 - weight) * moisture;
 }
 
@@ -122,14 +122,16 @@ export function simulateWeather(time: Instant, cell: GridCell, context: WeatherC
   const tempC = (getMeanC?.(seasonalMeanC) ?? seasonalMeanC) + variationScale * variationC;
 
   const excessMoisture = moisture - PRECIPITATION_MOISTURE;
-  const precipitationMm = excessMoisture > 0 ? 0.1 + excessMoisture * clamp(4 + tempC * 0.7, 4, 24) : 0;
+  const precipitationMm = excessMoisture > 0 ? 0.1 + excessMoisture * clampNumber(4 + tempC * 0.7, 4, 24) : 0;
   const ptyCode = getPtyCode(precipitationMm, tempC);
   const popPct =
-    excessMoisture > 0 ? clamp(60 + excessMoisture * 90, 60, 90) : clamp(10 + moisture * 50, 0, 30);
+    excessMoisture > 0
+      ? clampNumber(60 + excessMoisture * 90, 60, 90)
+      : clampNumber(10 + moisture * 50, 0, 30);
 
   return {
     tempC,
-    humidityPct: clamp(62 - 8 * winter + 36 * moisture - 11 * afternoon, 18, 98),
+    humidityPct: clampNumber(62 - 8 * winter + 36 * moisture - 11 * afternoon, 18, 98),
     windMs: 2.8 + 1.8 * getVariation(systemDay, 3.1) + 0.7 * afternoon,
     windDirDeg: (250 + 60 * winter + 70 * getVariation(systemDay, 5.7)) % 360,
     skyCode: getSkyCode(moisture),

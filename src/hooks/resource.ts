@@ -153,10 +153,10 @@ export function useResource<Data>(resource: Resource<Data>, enabled: boolean = t
 
 /** Requests those of `keys` that are on screen and have failed or expired. Resolves when they have all settled. */
 export async function refetchDueResources(queryClient: QueryClient, keys: ResourceKey[]): Promise<void> {
-  const predicate = (query: Query): boolean => query.state.status === 'error' || query.isStale();
+  const isDue = (query: Query): boolean => query.state.status === 'error' || query.isStale();
   await Promise.all(
     keys.map((queryKey) =>
-      queryClient.refetchQueries({ queryKey, type: 'active', predicate }, { cancelRefetch: false }),
+      queryClient.refetchQueries({ queryKey, type: 'active', predicate: isDue }, { cancelRefetch: false }),
     ),
   );
 }

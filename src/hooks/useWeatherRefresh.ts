@@ -51,12 +51,12 @@ export function useWeatherRefresh(areaKey: AreaKey, area: Area): WeatherRefresh 
   const messages = useMessages(weatherMessages);
   const retry = (): Promise<void> => refetchDueResources(queryClient, listPageResourceKeys(area));
 
-  async function refresh(): Promise<void> {
+  async function refreshPage(): Promise<void> {
     if (!acquireRefresh(queryClient, areaKey)) return showToast({ message: messages.refreshThrottled });
     if (areaKey === CURRENT_LOCATION) void refreshLocation(services.location);
     await queryClient.invalidateQueries({ queryKey: ['observation', getCellId(area)], refetchType: 'none' });
     await retry();
   }
 
-  return { refresh, retry };
+  return { refresh: refreshPage, retry };
 }

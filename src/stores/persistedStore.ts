@@ -55,7 +55,7 @@ export function createPersistedStore<State>(options: PersistedStoreOptions<State
     return entry.success ? entry.output.state : (recoverState?.(text) ?? defaultState);
   }
 
-  async function load(): Promise<void> {
+  async function loadState(): Promise<void> {
     isLoaded = false;
     const text = await AsyncStorage.getItem(key);
     const state = text === null ? defaultState : parseEntry(text);
@@ -80,5 +80,5 @@ export function createPersistedStore<State>(options: PersistedStoreOptions<State
     if (isLoaded) lastWrite = writeState();
   });
 
-  return Object.assign(store, { load, flush: () => lastWrite });
+  return Object.assign(store, { load: loadState, flush: () => lastWrite });
 }

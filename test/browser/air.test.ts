@@ -1,13 +1,12 @@
 import type { Page } from 'playwright-core';
 
 import { openApp } from '../utils/browser';
+import { moveFingers } from '../utils/touch';
 
 interface DevToolsWindow {
   __REACT_DEVTOOLS_GLOBAL_HOOK__: { onCommitFiberRoot(): void };
   commitCount: number;
 }
-
-const PINCH_HALF_WIDTHS = [20, 30, 45, 60, 80, 100, 120];
 
 async function openMap(): Promise<Page> {
   const page = await openApp({ path: '/air', params: { clock: '2026-10-13T14:52' } });
@@ -18,21 +17,10 @@ async function openMap(): Promise<Page> {
 
 /** Spreads two fingers from the centre of the map, and returns the function that lifts them. */
 async function startPinch(page: Page): Promise<() => Promise<unknown>> {
-  const session = await page.context().newCDPSession(page);
-  const box = (await page.getByRole('slider').boundingBox())!;
-  for (const [index, halfWidth] of PINCH_HALF_WIDTHS.entries()) {
-    const touchPoints = [-1, 1].map((side, id) => ({
-      id,
-      x: box.x + box.width / 2 + side * halfWidth,
-      y: box.y + box.height / 2,
-    }));
-    await session.send('Input.dispatchTouchEvent', {
-      type: index === 0 ? 'touchStart' : 'touchMove',
-      touchPoints,
-    });
-    await page.evaluate(() => new Promise(requestAnimationFrame));
-  }
-  return () => session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  const { x, y, width, height } = (await page.getByRole('slider').boundingBox())!;
+  return moveFingers(page, (progress) =>
+    [-1, 1].map((side) => ({ x: x + width / 2 + side * (20 + 100 * progress), y: y + height / 2 })),
+  );
 }
 
 /** Returns the diameter of a marker on the screen, in points. */

@@ -2,12 +2,8 @@ import type { Page } from 'playwright-core';
 
 import type { PreviewOptions } from '../../scripts/preview';
 import { openApp } from '../utils/browser';
+import { moveFingers, type Point } from '../utils/touch';
 import { SEOGYO_DONG } from '../utils/userData';
-
-interface Point {
-  x: number;
-  y: number;
-}
 
 const options: PreviewOptions = {
   path: '/clouds',
@@ -32,17 +28,11 @@ async function getMarkerCentre(page: Page): Promise<Point> {
   return { x: x + width / 2, y: y + height / 2 };
 }
 
-/** Moves fingers through the positions that `getTouchPoints` returns for a progress from 0 to 1. */
 async function performGesture(page: Page, getTouchPoints: (progress: number) => Point[]): Promise<void> {
-  const session = await page.context().newCDPSession(page);
-  const stepCount = 20;
-  for (let step = 0; step <= stepCount; step++) {
-    const type = step === 0 ? 'touchStart' : 'touchMove';
-    await session.send('Input.dispatchTouchEvent', { type, touchPoints: getTouchPoints(step / stepCount) });
-  }
+  const liftFingers = await moveFingers(page, getTouchPoints);
   // Fingers that rest before lifting start no deceleration.
   await page.waitForTimeout(300);
-  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  await liftFingers();
 }
 
 function pinchOpen(page: Page, { x, y }: Point): Promise<void> {

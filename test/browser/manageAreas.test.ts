@@ -3,15 +3,9 @@ import type { Page } from 'playwright-core';
 import { getDistrictAreas } from '@/domain/catalogue';
 
 import { openApp, relaunchApp } from '../utils/browser';
+import { moveFingers, type Point } from '../utils/touch';
 import { AEWOL_EUP, SEOGYO_DONG, U_DONG } from '../utils/userData';
 
-interface Point {
-  x: number;
-  y: number;
-}
-
-const MOVE_STEP_COUNT = 12;
-const MOVE_STEP_MS = 30;
 /** Longer than the animation that follows a released drag or swipe. */
 const ANIMATION_DURATION_MS = 1000;
 
@@ -31,16 +25,11 @@ async function dragFinger(
   end: Point,
   waitBeforeRelease?: () => Promise<unknown>,
 ): Promise<void> {
-  const session = await page.context().newCDPSession(page);
-  await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [start] });
-  for (let step = 1; step <= MOVE_STEP_COUNT; step++) {
-    await page.waitForTimeout(MOVE_STEP_MS);
-    const progress = step / MOVE_STEP_COUNT;
-    const point = { x: start.x + (end.x - start.x) * progress, y: start.y + (end.y - start.y) * progress };
-    await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [point] });
-  }
+  const liftFinger = await moveFingers(page, (progress) => [
+    { x: start.x + (end.x - start.x) * progress, y: start.y + (end.y - start.y) * progress },
+  ]);
   await waitBeforeRelease?.();
-  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  await liftFinger();
   await page.waitForTimeout(ANIMATION_DURATION_MS);
 }
 

@@ -25,7 +25,7 @@ function getField(): ReturnType<typeof screen.getByLabelText> {
   return screen.getByLabelText('Search for a neighbourhood');
 }
 
-async function search(query: string, options: RenderAppOptions = {}): Promise<void> {
+async function typeSearchQuery(query: string, options: RenderAppOptions = {}): Promise<void> {
   await renderApp({ path: '/search', ...options });
   await waitForRequests();
   fireEvent.changeText(getField(), query);
@@ -37,20 +37,20 @@ function getSavedCodes(): string[] {
 
 describe('searching', () => {
   test('a result shows all three levels of its name', async () => {
-    await search('마포 서교');
+    await typeSearchQuery('마포 서교');
 
     expect(screen.getByText('Seogyo-dong')).toBeVisible();
     expect(screen.getByText(/^Seoul › Mapo-.?gu$/)).toBeVisible();
   });
 
   test('a word joiner keeps a district name from wrapping at its hyphen', async () => {
-    await search('마포 서교');
+    await typeSearchQuery('마포 서교');
 
     expect(screen.getByText(/Mapo-\u2060gu/)).toBeVisible();
   });
 
   test('the previous results stay until the similar names are found', async () => {
-    await search('서교동');
+    await typeSearchQuery('서교동');
 
     fireEvent.changeText(getField(), '서교동 날씨');
 
@@ -58,7 +58,7 @@ describe('searching', () => {
   });
 
   test('results follow each state of a syllable without a delay', async () => {
-    await search('');
+    await typeSearchQuery('');
 
     for (const state of ['서교', '서굗', '서교도', '서교동']) {
       fireEvent.changeText(getField(), state);
@@ -67,7 +67,7 @@ describe('searching', () => {
   });
 
   test('the typed text is never written back into the field', async () => {
-    await search('서굗');
+    await typeSearchQuery('서굗');
 
     expect(getField().props).not.toHaveProperty('value');
     expect(getField().props).not.toHaveProperty('defaultValue');
@@ -82,13 +82,13 @@ describe('searching', () => {
   });
 
   test('a saved area is marked', async () => {
-    await search('서교동', { areaCodes: [SEOGYO_DONG] });
+    await typeSearchQuery('서교동', { areaCodes: [SEOGYO_DONG] });
 
     expect(screen.getByRole('button', { name: 'Seogyo-dong, Seoul Mapo-gu, saved' })).toBeVisible();
   });
 
   test('a typo shows similar names after a pause', async () => {
-    await search('서고동');
+    await typeSearchQuery('서고동');
     expect(screen.queryByText('Similar names')).toBeNull();
 
     await advanceTime(300);
@@ -98,7 +98,7 @@ describe('searching', () => {
   });
 
   test('no match offers browsing', async () => {
-    await search('뉴욕');
+    await typeSearchQuery('뉴욕');
     expect(await screen.findByText('No matching area')).toBeVisible();
     expect(screen.getByText(/dong, eup or myeon/)).toBeVisible();
 
@@ -108,7 +108,7 @@ describe('searching', () => {
   });
 
   test('the clear button returns to the provinces', async () => {
-    await search('서교동');
+    await typeSearchQuery('서교동');
 
     await pressControl('Clear the search');
 
@@ -149,7 +149,7 @@ describe('saving', () => {
   });
 
   test('a second area is shown in place of the first', async () => {
-    await search('서교동', { areaCodes: [U_DONG] });
+    await typeSearchQuery('서교동', { areaCodes: [U_DONG] });
 
     await pressControl(SEOGYO_RESULT);
     await waitForRequests();
@@ -158,7 +158,7 @@ describe('saving', () => {
   });
 
   test('a duplicate is refused with a toast', async () => {
-    await search('서교동', { areaCodes: [SEOGYO_DONG] });
+    await typeSearchQuery('서교동', { areaCodes: [SEOGYO_DONG] });
 
     await pressControl(SEOGYO_RESULT);
 
@@ -170,7 +170,7 @@ describe('saving', () => {
     const areaCodes = getDistrictAreas('11110')
       .slice(0, 20)
       .map(({ code }) => code);
-    await search('서교동', { areaCodes });
+    await typeSearchQuery('서교동', { areaCodes });
 
     await pressControl(SEOGYO_RESULT);
     expect(screen.getByText('You can save up to 20 areas. Delete one to add another.')).toBeVisible();
@@ -180,7 +180,7 @@ describe('saving', () => {
   });
 
   test('granting the location permission shows the current location', async () => {
-    await search('', { location: { permission: 'undetermined' } });
+    await typeSearchQuery('', { location: { permission: 'undetermined' } });
 
     await pressControl('Use my current location');
     await waitForRequests();
@@ -192,7 +192,7 @@ describe('saving', () => {
 
 describe('browsing', () => {
   test('province, district and neighbourhood lead to a saved area', async () => {
-    await search('');
+    await typeSearchQuery('');
 
     await pressControl('Seoul');
     await pressControl('Mapo-gu');
@@ -204,7 +204,7 @@ describe('browsing', () => {
   });
 
   test('Sejong lists its neighbourhoods directly', async () => {
-    await search('');
+    await typeSearchQuery('');
 
     await pressControl('Sejong');
 
@@ -215,7 +215,7 @@ describe('browsing', () => {
     ['the back button in the header', () => userEvent.press(screen.getByRole('button', { name: 'Back' }))],
     ['the system back action', () => act(async () => router.back())],
   ])('%s goes up one level', async (_name, goBack) => {
-    await search('');
+    await typeSearchQuery('');
     await pressControl('Seoul');
     await pressControl('Mapo-gu');
 

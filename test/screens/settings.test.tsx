@@ -1,30 +1,14 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
+import { screen } from '@testing-library/react-native';
 
 import { temperatureFontFamilies } from '@/theme/fonts';
 import { palettes } from '@/theme/tokens';
 
 import { ignoreGestureWarnings } from '../utils/ignoreGestureWarnings';
-import {
-  advanceTime,
-  mockServer,
-  pressControl,
-  renderApp,
-  setClock,
-  waitForRequests,
-} from '../utils/renderApp';
+import { mockServer, pressControl, renderApp, setClock, waitForRequests } from '../utils/renderApp';
 import { SEOGYO_DONG, U_DONG } from '../utils/userData';
+import { swipeToPage } from '../utils/weatherScreen';
 
 beforeAll(ignoreGestureWarnings);
-
-/** The pager mounts its second page only after it has been measured. */
-async function layOutPager(pageCount: number): Promise<void> {
-  const { width, height } = Dimensions.get('window');
-  const pager = screen.getByTestId('weather-pager');
-  fireEvent(pager, 'layout', { nativeEvent: { layout: { x: 0, y: 0, width, height } } });
-  fireEvent(pager, 'contentSizeChange', pageCount * width, height);
-  await advanceTime(100);
-}
 
 test('the first row counts the saved areas and opens Manage Areas', async () => {
   await renderApp({ path: '/settings', areaCodes: [SEOGYO_DONG] });
@@ -49,7 +33,7 @@ test('after a relaunch, the large temperature of every page has the chosen font'
   await pressControl('Mono', 'radio');
 
   await renderApp();
-  await layOutPager(2);
+  await swipeToPage(0, 2);
   await waitForRequests();
 
   const temperatures = screen.getAllByTestId('current-temperature', { includeHiddenElements: true });

@@ -24,7 +24,7 @@ export function applySmoothStep(value: number, low: number, high: number): numbe
   return ratio * ratio * (3 - 2 * ratio);
 }
 
-function interpolate(from: number, to: number, ratio: number): number {
+function interpolateNumber(from: number, to: number, ratio: number): number {
   return from + (to - from) * ratio;
 }
 
@@ -41,9 +41,13 @@ function getValueNoise(x: number, y: number, cellSize: number): number {
   const column = floor(x / cellSize);
   const row = floor(y / cellSize);
   const ratioX = applySmoothStep(x / cellSize, column, column + 1);
-  return interpolate(
-    interpolate(hashLatticePoint(column, row, cellSize), hashLatticePoint(column + 1, row, cellSize), ratioX),
-    interpolate(
+  return interpolateNumber(
+    interpolateNumber(
+      hashLatticePoint(column, row, cellSize),
+      hashLatticePoint(column + 1, row, cellSize),
+      ratioX,
+    ),
+    interpolateNumber(
       hashLatticePoint(column, row + 1, cellSize),
       hashLatticePoint(column + 1, row + 1, cellSize),
       ratioX,
@@ -72,9 +76,9 @@ function sampleTexture(values: Float32Array, x: number, y: number): number {
   const bottomRow = ((top + 1) & TEXTURE_MASK) * TEXTURE_SIZE;
   const leftColumn = left & TEXTURE_MASK;
   const rightColumn = (left + 1) & TEXTURE_MASK;
-  return interpolate(
-    interpolate(values[topRow + leftColumn]!, values[topRow + rightColumn]!, x - left),
-    interpolate(values[bottomRow + leftColumn]!, values[bottomRow + rightColumn]!, x - left),
+  return interpolateNumber(
+    interpolateNumber(values[topRow + leftColumn]!, values[topRow + rightColumn]!, x - left),
+    interpolateNumber(values[bottomRow + leftColumn]!, values[bottomRow + rightColumn]!, x - left),
     y - top,
   );
 }
@@ -88,7 +92,7 @@ export function createCloudField(time: Date): (eastKm: number, northKm: number) 
     const systemY = (northKm - WEATHER_SYSTEMS.northKmPerHour * hours) / WEATHER_SYSTEMS.kmPerTexel;
     const cellX = (eastKm - CONVECTION.eastKmPerHour * hours) / CONVECTION.kmPerTexel;
     const cellY = (northKm - CONVECTION.northKmPerHour * hours) / CONVECTION.kmPerTexel;
-    return interpolate(
+    return interpolateNumber(
       sampleTexture(values, cellX, cellY),
       sampleTexture(values, (systemX + systemY * BAND_SLOPE) / BAND_STRETCH, systemY - systemX * BAND_SLOPE),
       SYSTEM_WEIGHT,

@@ -35,7 +35,13 @@ function BackButton(): ReactElement {
 export function Header(props: HeaderProps): ReactElement {
   const { title, overline, left = <BackButton />, right, rightButtonCount = 1 } = props;
   const overlineHeight = typeScale.caption.lineHeight * Math.min(useTheme().fontScale, MAX_HEADER_SCALE);
-  const lineProps = { align: 'center', numberOfLines: 1, maxScale: MAX_HEADER_SCALE } as const;
+  const lineProps = {
+    align: 'center',
+    numberOfLines: 1,
+    maxScale: MAX_HEADER_SCALE,
+    adjustsFontSizeToFit: true,
+    minimumFontScale: 0.7,
+  } as const;
   return (
     <View style={styles.header}>
       <View style={[styles.buttons, styles.leftButtons]}>{left}</View>
@@ -45,13 +51,7 @@ export function Header(props: HeaderProps): ReactElement {
         </Text>
         <View style={styles.titleRow}>
           <View style={styles.spacer} />
-          <Text
-            variant="title"
-            {...lineProps}
-            adjustsFontSizeToFit
-            minimumFontScale={0.7}
-            style={styles.title}
-          >
+          <Text variant="title" {...lineProps} style={styles.title}>
             {title}
           </Text>
           <View style={[styles.spacer, { minWidth: rightButtonCount * MIN_TOUCH_SIZE }]} />
