@@ -12,8 +12,8 @@ const createNodeProject = (displayName, roots) => ({
 
 const createBrowserProject = (displayName, roots) => ({
   ...createNodeProject(displayName, roots),
-  globalSetup: '<rootDir>/test/utils/startBrowserTests.js',
-  globalTeardown: '<rootDir>/test/utils/stopBrowserTests.js',
+  globalSetup: '<rootDir>/test/utils/startBrowserTests.ts',
+  globalTeardown: '<rootDir>/test/utils/stopBrowserTests.ts',
 });
 
 const createScreenProject = (displayName, platform, roots) => ({

@@ -1,4 +1,4 @@
-import { spawn } from 'node:child_process';
+import { type ChildProcess, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { type AddressInfo, createServer } from 'node:net';
 import { setTimeout as delay } from 'node:timers/promises';
@@ -24,9 +24,10 @@ async function findFreePort(): Promise<number> {
   return port;
 }
 
-async function waitForServer(url: string): Promise<void> {
+async function waitForServer(url: string, child: ChildProcess): Promise<void> {
   const deadline = Date.now() + START_TIMEOUT_MS;
   while (!(await fetch(`${url}/status`).catch(() => null))?.ok) {
+    if (child.exitCode !== null) throw new Error(`expo start exited with code ${child.exitCode}`);
     if (Date.now() > deadline) throw new Error(`${url} did not answer within ${START_TIMEOUT_MS} ms`);
     await delay(POLL_INTERVAL_MS);
   }
@@ -56,7 +57,7 @@ export async function startDevServer(extraArguments: string[] = []): Promise<Dev
   }
 
   try {
-    await waitForServer(url);
+    await waitForServer(url, child);
   } catch (error) {
     await stopServer();
     throw error;

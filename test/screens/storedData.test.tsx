@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { useLastLocation } from '@/stores/lastLocation';
 import { saveArea, useSavedAreas } from '@/stores/savedAreas';
@@ -78,7 +78,7 @@ test('after a failed read, Retry opens the saved areas', async () => {
   await renderApp({ areaCodes: [SEOGYO_DONG] });
   expect(screen.getByText('Could not open your saved areas')).toBeVisible();
 
-  await pressControl('Retry');
+  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Retry' })));
 
   expect(await screen.findByRole('heading', { name: /Seogyo-dong/ })).toBeVisible();
 });

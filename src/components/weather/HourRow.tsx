@@ -21,6 +21,14 @@ import { ConditionIcon } from './ConditionIcon';
 
 const HOUR_WIDTH = 60;
 
+/** A line breaks only between figures. */
+function joinFigures(figures: (string | false)[]): string {
+  return joinPhrases(
+    figures.map((figure) => figure && figure.replaceAll(' ', '\u00a0')),
+    ' · ',
+  );
+}
+
 /** One hour of a day: the sky and the temperature on a large line, and the figures under it. */
 export function HourRow({ area, slot }: { area: Area; slot: ForecastSlot }): ReactElement {
   const language = useLanguage();
@@ -37,7 +45,7 @@ export function HourRow({ area, slot }: { area: Area; slot: ForecastSlot }): Rea
   ];
   const airFigures = [
     `${messages.humidity} ${formatPercent(slot.humidityPct)}`,
-    `${messages.wind(formatWindDirection(slot, language))} ${slot.windMs ?? MISSING_VALUE}\u00a0m/s`,
+    `${messages.wind(formatWindDirection(slot, language))} ${slot.windMs ?? MISSING_VALUE} m/s`,
   ];
 
   return (
@@ -58,10 +66,10 @@ export function HourRow({ area, slot }: { area: Area; slot: ForecastSlot }): Rea
           <Text variant="row">{temperature}</Text>
         </View>
         <Text variant="caption" color={hasPrecipitation(slot.precipitation) ? 'text' : 'secondaryText'}>
-          {joinPhrases(precipitationFigures, ' · ')}
+          {joinFigures(precipitationFigures)}
         </Text>
         <Text variant="caption" color="secondaryText">
-          {joinPhrases(airFigures, ' · ')}
+          {joinFigures(airFigures)}
         </Text>
       </View>
     </View>

@@ -1,3 +1,0 @@
-module.exports = function stopBrowserTests() {
-  return globalThis.devServer.stop();
-};

@@ -1,0 +1,3 @@
+export default function stopBrowserTests(): Promise<void> {
+  return globalThis.devServer.stop();
+}
