@@ -7,7 +7,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { printFigure } from './bench/measure';
-import { EXPO_CLI_PATH, OFFLINE_ENVIRONMENT } from './expoCli';
+import { EXPO_CLI_PATH, getOfflineEnvironment } from './expoCli';
 
 const MAX_ANDROID_BYTES = 10_000_000;
 const DEVELOPMENT_SOURCE_PATTERN = /^\/?(dev|test|scripts)\//;
@@ -53,7 +53,7 @@ try {
     process.execPath,
     [EXPO_CLI_PATH, 'export', '--source-maps', '--output-dir', outputDirectory],
     {
-      env: OFFLINE_ENVIRONMENT,
+      env: getOfflineEnvironment(),
       stdio: ['ignore', 'ignore', 'inherit'],
     },
   );

@@ -12,6 +12,8 @@ import { after, before, describe, test } from 'node:test';
 
 import { buildComposerUrl } from '@/domain/shareText';
 
+import { EXPO_CLI_PATH, getOfflineEnvironment } from './expoCli';
+
 const PREBUILD_INPUTS = ['app.config.js', 'app.json', 'assets', 'locales', 'package.json', 'plugins'];
 const APP_ID = 'kr.cheoma.app';
 const APP_NAMES = { en: 'Cheoma', ko: '처마' };
@@ -41,9 +43,9 @@ const projectDirectory = mkdtempSync(join(tmpdir(), 'cheoma-prebuild-'));
 function runPrebuild(): void {
   for (const path of PREBUILD_INPUTS) cpSync(path, join(projectDirectory, path), { recursive: true });
   symlinkSync(resolve('node_modules'), join(projectDirectory, 'node_modules'), 'junction');
-  execFileSync(process.execPath, [resolve('node_modules/expo/bin/cli'), 'prebuild', '--no-install'], {
+  execFileSync(process.execPath, [EXPO_CLI_PATH, 'prebuild', '--no-install'], {
     cwd: projectDirectory,
-    env: { ...process.env, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    env: getOfflineEnvironment(),
     stdio: 'pipe',
   });
 }

@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { type AddressInfo, createServer } from 'node:net';
 import { setTimeout as delay } from 'node:timers/promises';
 
-import { EXPO_CLI_PATH, OFFLINE_ENVIRONMENT } from './expoCli';
+import { EXPO_CLI_PATH, getOfflineEnvironment } from './expoCli';
 
 export interface DevServer {
   url: string;
@@ -47,7 +47,7 @@ export async function startDevServer(extraArguments: string[] = []): Promise<Dev
     [EXPO_CLI_PATH, 'start', 'dev', '--port', String(port), ...extraArguments],
     {
       stdio: ['ignore', 'ignore', 'inherit'],
-      env: { ...OFFLINE_ENVIRONMENT, NODE_ENV: 'development' },
+      env: { ...getOfflineEnvironment(), NODE_ENV: 'development' },
     },
   );
   const exit = once(child, 'exit');
