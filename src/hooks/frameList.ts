@@ -1,6 +1,6 @@
 import { fetchFrameList } from '@/api/kma/frameList';
 import { buildRadarFrames } from '@/api/kma/radarFrames';
-import { ProviderError } from '@/api/providerError';
+import { isProviderError } from '@/api/providerError';
 import { type CloudFrame, frameListSchema, LOOP_FRAME_COUNT } from '@/domain/cloudFrames';
 import type { CloudProduct } from '@/domain/settings';
 import { addMilliseconds, MINUTE_MS } from '@/domain/time';
@@ -28,10 +28,6 @@ async function findNewestLoadableFrame(
   return null;
 }
 
-function isConnectionFailure(error: unknown): boolean {
-  return error instanceof ProviderError && (error.kind === 'network' || error.kind === 'timeout');
-}
-
 /** The frames of the loop of `product`. Radar falls back to URLs built from the clock, which need no key. */
 export function createFrameListResource(
   product: CloudProduct,
@@ -46,8 +42,9 @@ export function createFrameListResource(
         return await fetchFrameList(client, product, now);
       } catch (error) {
         if (product !== 'radar') throw error;
+        const isConnectionFailure = isProviderError(error, 'network', 'timeout');
         // A frame of the previous list loads from the cache, which would hide a lost connection.
-        const probeAfter = (isConnectionFailure(error) && previousFrames?.at(-1)?.validAt) || '';
+        const probeAfter = (isConnectionFailure && previousFrames?.at(-1)?.validAt) || '';
         const probes = buildRadarFrames(now, RADAR_PROBE_COUNT).filter(({ validAt }) => validAt > probeAfter);
         const newestFrame = await findNewestLoadableFrame(frameCache, probes);
         if (!newestFrame) throw error;

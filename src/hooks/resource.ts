@@ -62,6 +62,10 @@ export function isFirstLoad({ data, error }: ResourceState<unknown>): boolean {
   return data === undefined && error === null;
 }
 
+export function hasFailedWithoutData({ data, error }: ResourceState<unknown>): boolean {
+  return data === undefined && error !== null;
+}
+
 /** The delay before the next automatic request after a failure, or after receiving an overdue issue. */
 const POLL_INTERVAL_MS = 10 * MINUTE_MS;
 /** Mounting a screen or returning to the app does not repeat a request that failed within this time. */

@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { findNearestReading, type NearbyReading } from '@/domain/air/stations';
 import type { Position } from '@/domain/area';
 
+import { hasFailedWithoutData, isFirstLoad } from './resource';
 import { useAirReadings } from './useAirReadings';
 import { useAirStations } from './useAirStations';
 
@@ -20,7 +21,7 @@ export function useNearestReading({ lat, lon }: Position): NearestReadingState {
     () => findNearestReading(readings.data ?? [], stations.data ?? [], { lat, lon }),
     [readings.data, stations.data, lat, lon],
   );
-  const emptyResources = [readings, stations].filter(({ data }) => data === undefined);
-  if (emptyResources.length === 0) return { nearest, status: 'loaded' };
-  return { nearest, status: emptyResources.some(({ error }) => error !== null) ? 'failed' : 'loading' };
+  const resources = [readings, stations];
+  if (resources.some(hasFailedWithoutData)) return { nearest, status: 'failed' };
+  return { nearest, status: resources.some(isFirstLoad) ? 'loading' : 'loaded' };
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ProviderError } from '@/api/providerError';
+import { isProviderError } from '@/api/providerError';
 import { Placeholder } from '@/components/ui/Placeholder';
 import { SectionFailure } from '@/components/ui/SectionFailure';
 import { SectionTitle } from '@/components/ui/SectionTitle';
@@ -30,7 +30,7 @@ function HistoryContent({ stationName, now }: StationHistoryProps): ReactElement
   const { data: history, error, refetch } = useAirHistory(stationName);
   const messages = useMessages(airMessages);
 
-  if (!history && error instanceof ProviderError && error.kind === 'noData') {
+  if (!history && isProviderError(error, 'noData')) {
     return (
       <Text variant="secondary" color="secondaryText">
         {messages.noHistory}

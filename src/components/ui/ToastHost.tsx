@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MINUTE_MS, SECOND_MS } from '@/domain/time';
 import { useMessages } from '@/i18n/language';
-import { areaMessages } from '@/i18n/messages/areas';
+import { commonMessages } from '@/i18n/messages/common';
 import { hideToast, type Toast, useToast } from '@/stores/toast';
 import { useTheme } from '@/theme/theme';
 import { spacing } from '@/theme/tokens';
@@ -26,7 +26,7 @@ async function getDurationMs({ action }: Toast): Promise<number> {
 /** Shows the current toast above the keyboard, the tab bar and the home indicator. */
 export function ToastHost(): ReactElement {
   const toast = useToast((state) => state.toast);
-  const { toastWithAction } = useMessages(areaMessages);
+  const { toastWithAction } = useMessages(commonMessages);
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
 

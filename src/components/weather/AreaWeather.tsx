@@ -10,6 +10,7 @@ import { WarningLines } from '@/components/warnings/WarningLines';
 import { type Area, type AreaKey, CURRENT_LOCATION } from '@/domain/area';
 import { findExtremes } from '@/domain/forecast/days';
 import { getKstDate } from '@/domain/time';
+import { hasFailedWithoutData } from '@/hooks/resource';
 import { useCurrentWeather } from '@/hooks/useCurrentWeather';
 import { useDailyForecast } from '@/hooks/useDailyForecast';
 import { useNow } from '@/hooks/useNow';
@@ -45,7 +46,7 @@ export function AreaWeather({ areaKey, area }: { areaKey: AreaKey; area: Area })
     timeline.ultraShortForecast,
     ...dailyForecast.midForecasts,
   ];
-  const isUnavailable = resources.every(({ data, error }) => data === undefined && error !== null);
+  const isUnavailable = resources.every(hasFailedWithoutData);
 
   return (
     <ScrollView testID={`page-${areaKey}`} {...scrollProps}>

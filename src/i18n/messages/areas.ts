@@ -31,8 +31,6 @@ export const areaMessages = defineMessages({
     delete: 'Delete',
     deleted: (name: string) => `Deleted ${name}`,
     undo: 'Undo',
-    toastWithAction: (message: string, actionLabel: string) =>
-      `${message}\nThe ${actionLabel} button is at the bottom of the screen.`,
     moveUp: 'Move up',
     moveDown: 'Move down',
     moved: (position: number, count: number) => `Moved to ${position} of ${count}`,
@@ -65,7 +63,6 @@ export const areaMessages = defineMessages({
     delete: '삭제',
     deleted: (name) => `${josa(name, '을/를')} 삭제했어요`,
     undo: '되돌리기',
-    toastWithAction: (message, actionLabel) => `${message}\n화면 아래에 ${actionLabel} 버튼이 있어요.`,
     moveUp: '위로 옮기기',
     moveDown: '아래로 옮기기',
     moved: (position, count) => `${count}곳 중 ${position}번째로 옮겼어요`,

@@ -10,6 +10,8 @@ export const commonMessages = defineMessages({
     currentLocation: 'Current location',
     openSystemSettings: 'Open system settings',
     updatedAt: (time: string) => `Updated ${time}`,
+    toastWithAction: (message: string, actionLabel: string) =>
+      `${message}\nThe ${actionLabel} button is at the bottom of the screen.`,
     credits: { kma: '출처: 기상청 (KMA)', airKorea: '출처: 한국환경공단 에어코리아 (AirKorea)' },
     failureCauses: {
       network: 'Offline.',
@@ -41,6 +43,7 @@ export const commonMessages = defineMessages({
     currentLocation: '현재 위치',
     openSystemSettings: '시스템 설정 열기',
     updatedAt: (time) => `${time} 업데이트`,
+    toastWithAction: (message, actionLabel) => `${message}\n화면 아래에 ${actionLabel} 버튼이 있어요.`,
     credits: { kma: '출처: 기상청', airKorea: '출처: 한국환경공단 에어코리아' },
     failureCauses: {
       network: '오프라인이에요.',
